@@ -11,6 +11,9 @@ export type Event = {
   updatedAt: number;
 };
 
+/** What names an event and places it among the others. */
+export type EventHeading = Pick<Event, 'id' | 'name' | 'targetStart' | 'createdAt'>;
+
 export type Vendor = { id: string; eventId: string; name: string; colour: string; createdAt: number };
 
 export type Task = {

@@ -2,7 +2,7 @@ import { LIMITS } from '../entities/limits';
 import type { ScheduledPlan } from '../entities/schedule';
 import { nameKey } from '../entities/typedText';
 import { isClash } from './computeArrivals';
-import { REFUSALS, type Refusal } from './edits/edit';
+import { REFUSALS, refuseAnotherTask, type Refusal } from './edits/edit';
 import { draftOf, type TaskDraft } from './edits/saveTask';
 import { MINUTE } from './time/units';
 
@@ -28,7 +28,8 @@ export const arriveEarlier = ({ plan, schedule }: ScheduledPlan, vendorId: strin
     .filter(({ name }) => nameKey(name) === nameKey(UNLOADING))
     .map((task) => draftOf(plan, task))
     .find(({ predecessorIds }) => predecessorIds.length === 0);
-  if (!unloading && plan.tasks.length >= LIMITS.tasks) return REFUSALS.taskLimit;
+  const full = !unloading && refuseAnotherTask(plan);
+  if (full) return full;
 
   const draft = unloading ?? {
     id: null,

@@ -1,5 +1,5 @@
 import type { Plan } from '../entities/plan';
-import type { ComputedTask, Schedule } from '../entities/schedule';
+import type { ComputedTask, Schedule, ScheduledPlan } from '../entities/schedule';
 import { computeArrivals } from './computeArrivals';
 import { NO_LINK, buildNetwork, topologicalOrder } from './taskNetwork';
 import { MINUTE } from './time/units';
@@ -50,3 +50,5 @@ export const computeSchedule = (plan: Plan): Schedule => {
 
   return { eventStart, setupStart: count === 0 ? null : setupStart, tasks, vendors: computeArrivals(plan, tasks) };
 };
+
+export const withSchedule = (plan: Plan): ScheduledPlan => ({ plan, schedule: computeSchedule(plan) });

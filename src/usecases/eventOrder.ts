@@ -1,8 +1,8 @@
-import type { Event } from '../entities/plan';
+import type { EventHeading } from '../entities/plan';
 import { DAY } from './time/units';
 import { dayNumberAt, parseWall, placeWall } from './time/wallTime';
 
-type Dated = { event: Event; wall: number; timeZone: string };
+type Dated = { event: EventHeading; wall: number; timeZone: string };
 
 /** Placing a time in its zone is slow, and matters only between near times in different zones. */
 const bySoonest = (a: Dated, b: Dated): number =>
@@ -11,9 +11,12 @@ const bySoonest = (a: Dated, b: Dated): number =>
     : placeWall(a.wall, a.timeZone) - placeWall(b.wall, b.timeZone)) || a.event.createdAt - b.event.createdAt;
 
 /** Both lists run soonest first. An event is past once its day has ended in its own zone. */
-export const orderEvents = (events: Event[], now: number): { upcoming: Event[]; past: Event[] } => {
-  const upcoming: Event[] = [];
-  const past: Event[] = [];
+export const orderEvents = (
+  events: EventHeading[],
+  now: number,
+): { upcoming: EventHeading[]; past: EventHeading[] } => {
+  const upcoming: EventHeading[] = [];
+  const past: EventHeading[] = [];
 
   const dated = events.map((event): Dated => {
     const { wallTime, timeZone } = event.targetStart;

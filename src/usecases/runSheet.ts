@@ -1,6 +1,7 @@
 import type { Task, Vendor } from '../entities/plan';
 import type { ComputedTask, ScheduledPlan } from '../entities/schedule';
 import { UNASSIGNED } from '../entities/vendorColours';
+import type { TimeLabels } from './time/timeLabels';
 
 /** A task with its times. `crew` is its vendor, or "Unassigned". */
 export type TaskEntry = { task: Task; times: ComputedTask; crew: { name: string; colour: string } };
@@ -38,3 +39,18 @@ export const vendorsByArrival = (scheduled: ScheduledPlan): VendorEntry[] => {
   const never = Number.MAX_SAFE_INTEGER;
   return entries.sort((a, b) => (a.arrival ?? never) - (b.arrival ?? never) || byName(a.vendor, b.vendor));
 };
+
+/** "Critical" or "15 min float". */
+export const leewayText = ({ critical, floatMin }: ComputedTask): string =>
+  critical ? 'Critical' : `${floatMin} min float`;
+
+/** A task's row as a screen reader says it. */
+export const spokenTask = ({ task, times, crew }: TaskEntry, labels: TimeLabels): string =>
+  [
+    task.name,
+    crew.name,
+    `${task.durationMin} min`,
+    `start by ${labels.time(times.ls)}`,
+    `finish by ${labels.time(times.lf)}`,
+    leewayText(times),
+  ].join(', ');

@@ -9,12 +9,7 @@ import { prepareDatabase } from './prepareDatabase';
 import { DEPENDENCIES, EVENTS, TASKS, VENDORS, fromEventRow, type Table } from './tables';
 
 export const createSqlEventStore = async (driver: SqlDriver): Promise<EventStore> => {
-  try {
-    await prepareDatabase(driver);
-  } catch (error) {
-    await driver.close();
-    throw error;
-  }
+  await prepareDatabase(driver);
 
   // A statement joins whichever transaction is open on the connection, so reads take their turn too.
   const turns = new Mutex();

@@ -18,6 +18,12 @@ export const REFUSALS = {
   gone: { refusal: 'That task or vendor no longer exists' },
 } satisfies Record<string, Refusal>;
 
+export const refuseAnotherTask = ({ tasks }: Plan): Refusal | null =>
+  tasks.length < LIMITS.tasks ? null : REFUSALS.taskLimit;
+
+export const refuseAnotherVendor = ({ vendors }: Pick<Plan, 'vendors'>): Refusal | null =>
+  vendors.length < LIMITS.vendors ? null : REFUSALS.vendorLimit;
+
 /** Storage keeps the order of entry by `createdAt`, so it rises even when the phone's clock does not. */
 export const nextCreatedAt = (records: { createdAt: number }[], { now }: Stamp): number =>
   Math.max(now, (records[records.length - 1]?.createdAt ?? 0) + 1);

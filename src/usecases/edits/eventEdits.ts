@@ -1,3 +1,4 @@
+import { LIMITS } from '../../entities/limits';
 import type { Event, Plan } from '../../entities/plan';
 import { newLink, type Edit, type Stamp } from './edit';
 
@@ -9,6 +10,15 @@ export const newPlan = (details: EventDetails, { newId, now }: Stamp): Plan => (
   tasks: [],
   dependencies: [],
 });
+
+const COPY_SUFFIX = ' copy';
+
+/** "Gala copy", with the name cut short where the limit leaves no room. */
+export const copyName = (name: string): string =>
+  Array.from(name)
+    .slice(0, LIMITS.eventName - COPY_SUFFIX.length)
+    .join('')
+    .trimEnd() + COPY_SUFFIX;
 
 /** A new event with the original's vendors, tasks and links, all under new ids. */
 export const duplicatePlan = (original: Plan, details: EventDetails, stamp: Stamp): Plan => {

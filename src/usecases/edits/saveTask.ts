@@ -1,8 +1,16 @@
-import { LIMITS } from '../../entities/limits';
 import type { Dependency, Plan, Task } from '../../entities/plan';
 import { durationRule } from '../../entities/rules';
 import { createsLoop, savedLinks, type TaskLinks } from '../loops';
-import { REFUSALS, isRefusal, newLink, nextCreatedAt, type Edit, type Refusal, type Stamp } from './edit';
+import {
+  REFUSALS,
+  isRefusal,
+  newLink,
+  nextCreatedAt,
+  refuseAnotherTask,
+  type Edit,
+  type Refusal,
+  type Stamp,
+} from './edit';
 import { findVendorNamed, leastUsedColour, saveVendor } from './vendorEdits';
 
 export type TaskDraft = TaskLinks & {
@@ -63,7 +71,8 @@ export const saveTask =
     if (![draft.id, ...draft.predecessorIds, ...draft.successorIds].every((id) => taskIds.has(id))) {
       return REFUSALS.gone;
     }
-    if (draft.id === null && plan.tasks.length >= LIMITS.tasks) return REFUSALS.taskLimit;
+    const full = draft.id === null && refuseAnotherTask(plan);
+    if (full) return full;
     if (createsLoop(plan, draft)) return REFUSALS.loop;
 
     const assigned = refuseDuration(draft.durationMin) ?? withVendor(plan, draft.vendor, stamp);

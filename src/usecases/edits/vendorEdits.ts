@@ -1,8 +1,7 @@
-import { LIMITS } from '../../entities/limits';
-import type { Vendor } from '../../entities/plan';
+import type { Plan, Vendor } from '../../entities/plan';
 import { nameKey } from '../../entities/typedText';
 import { VENDOR_COLOURS } from '../../entities/vendorColours';
-import { REFUSALS, nextCreatedAt, type Edit } from './edit';
+import { REFUSALS, nextCreatedAt, refuseAnotherVendor, type Edit } from './edit';
 
 /** `id` is null for a new vendor. */
 export type VendorDraft = { id: string | null; name: string; colour: string };
@@ -20,6 +19,9 @@ export const leastUsedColour = (vendors: Vendor[]): string => {
   return VENDOR_COLOURS[uses.indexOf(Math.min(...uses))]!.hex;
 };
 
+export const countTasksOf = ({ tasks }: Plan, vendorId: string | null): number =>
+  tasks.filter((task) => task.vendorId === vendorId).length;
+
 export const saveVendor =
   ({ id, name, colour }: VendorDraft): Edit =>
   (plan, stamp) => {
@@ -30,10 +32,9 @@ export const saveVendor =
       if (!vendors.some((vendor) => vendor.id === id)) return REFUSALS.gone;
       return { ...plan, vendors: vendors.map((vendor) => (vendor.id === id ? { ...vendor, name, colour } : vendor)) };
     }
-    if (vendors.length >= LIMITS.vendors) return REFUSALS.vendorLimit;
 
     const added = { id: stamp.newId(), eventId: event.id, name, colour, createdAt: nextCreatedAt(vendors, stamp) };
-    return { ...plan, vendors: [...vendors, added] };
+    return refuseAnotherVendor(plan) ?? { ...plan, vendors: [...vendors, added] };
   };
 
 /** The vendor's tasks stay, unassigned. */

@@ -1,18 +1,19 @@
 import type { ScheduledPlan } from '../../entities/schedule';
 import type { Clock } from '../../entities/settings';
-import { MINUTE } from './units';
-import { clockText, dateParts, dateText, spanText } from './wallText';
-import { dayNumberAt, isSecondRun, wallAt } from './wallTime';
+import { MINUTE, minutesBetween } from './units';
+import { clockText, dateText, spanText } from './wallText';
+import { dayNumberAt, isSecondRun, wallAt, yearAt } from './wallTime';
 import { clockChangesBetween } from './zoneOffset';
 
 /** What the clock reads, and the markers that must go with it, such as "(day before)". */
 export type TimeReading = { clock: string; markers: string[] };
 
 export type TimeLabels = {
-  read: (instant: number) => TimeReading;
+  /** Null, for no time, reads "—". */
+  read: (instant: number | null) => TimeReading;
   /** When both ends fall on one day, only the second carries the day marker. */
   readRange: (from: number, to: number) => [TimeReading, TimeReading];
-  /** "23:30 (day before)", or "—" for no time. */
+  /** "23:30 (day before)". */
   time: (instant: number | null) => string;
   /** "23:30 (day before)–00:30". */
   range: (from: number, to: number) => string;
@@ -22,9 +23,13 @@ export type TimeLabels = {
   dateTime: (instant: number) => string;
   /** "Sat 12 Jun 2027, 18:00". */
   fullDateTime: (instant: number) => string;
+  /** From the setup start to the event start, or "—" with no tasks. */
+  setupSpan: () => string;
   /** A line on the clock changes that the setup spans, if any. */
   clockChangeNote: () => string | null;
 };
+
+const NO_TIME = '—';
 
 const join = ({ clock, markers }: TimeReading): string => [clock, ...markers].join(' ');
 
@@ -32,14 +37,15 @@ const join = ({ clock, markers }: TimeReading): string => [clock, ...markers].jo
 export const createTimeLabels = ({ plan, schedule }: ScheduledPlan, clock: Clock, now: number): TimeLabels => {
   const { timeZone } = plan.event.targetStart;
   const eventDay = dayNumberAt(schedule.eventStart, timeZone);
-  const thisYear = dateParts(wallAt(now, timeZone)).year;
+  const thisYear = yearAt(now, timeZone);
 
   const readWithinDay = (instant: number): TimeReading => ({
     clock: clockText(wallAt(instant, timeZone), clock),
     markers: isSecondRun(instant, timeZone) ? ['(after clocks go back)'] : [],
   });
 
-  const read = (instant: number): TimeReading => {
+  const read = (instant: number | null): TimeReading => {
+    if (instant === null) return { clock: NO_TIME, markers: [] };
     const reading = readWithinDay(instant);
     const daysBefore = eventDay - dayNumberAt(instant, timeZone);
     if (daysBefore > 0) reading.markers.push(daysBefore === 1 ? '(day before)' : `(${daysBefore} days before)`);
@@ -64,11 +70,13 @@ export const createTimeLabels = ({ plan, schedule }: ScheduledPlan, clock: Clock
   return {
     read,
     readRange,
-    time: (instant) => (instant === null ? '—' : join(read(instant))),
+    time: (instant) => join(read(instant)),
     range: (from, to) => readRange(from, to).map(join).join('–'),
     date,
     dateTime: (instant) => `${date(instant)}, ${join(readWithinDay(instant))}`,
     fullDateTime: (instant) => `${dateText(wallAt(instant, timeZone))}, ${join(readWithinDay(instant))}`,
+    setupSpan: () =>
+      schedule.setupStart === null ? NO_TIME : spanText(minutesBetween(schedule.setupStart, schedule.eventStart)),
     clockChangeNote,
   };
 };

@@ -12,6 +12,9 @@ export const wallAt = (instant: number, timeZone: string): number => instant + o
 /** The calendar day in the zone, counted from 1970. */
 export const dayNumberAt = (instant: number, timeZone: string): number => Math.floor(wallAt(instant, timeZone) / DAY);
 
+export const yearAt = (instant: number, timeZone: string): number =>
+  new Date(wallAt(instant, timeZone)).getUTCFullYear();
+
 /** A day number as `2027-06-12`. */
 export const isoDate = (dayNumber: number): string => new Date(dayNumber * DAY).toISOString().slice(0, 10);
 

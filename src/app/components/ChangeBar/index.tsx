@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScheduledPlan } from '../../../entities/schedule';
+import { dotted } from '../../../usecases/phrases';
+import { usePlanner } from '../../contexts/runtime';
+import { useLastChange } from '../../hooks/useLastChange';
+import { useWrite } from '../../hooks/useWrite';
+import { Button } from '../Button';
+import { ChangeWarnings } from '../ChangeWarnings';
+import { IconButton } from '../IconButton';
+import { Inverted } from '../Inverted';
+import { Problem } from '../Problem';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { ChangeSheet } from './ChangeSheet';
+
+type Props = { scheduled: ScheduledPlan };
+
+/** Says what the last change did, lists the vendors to tell, and takes the change back. */
+export const ChangeBar = ({ scheduled }: Props): ReactElement | null => {
+  const change = useLastChange(scheduled);
+  const undo = usePlanner((planner) => planner.undo);
+  const dismiss = usePlanner((planner) => planner.dismissChange);
+  const { run, problem } = useWrite();
+  const [undoTriedOn, setUndoTriedOn] = useState<ScheduledPlan | null>(null);
+  const [listedFor, setListedFor] = useState<ScheduledPlan | null>(null);
+  if (!change) return null;
+
+  const [headline, ...details] = [change.title, change.setup, change.tally].filter(Boolean);
+  const hasList = change.arrivals.length + change.newClashes.length > 0;
+  const words = (
+    <View aria-live="polite">
+      <Text weight="semibold" numberOfLines={3}>
+        {headline}
+      </Text>
+      {details.length > 0 && <Text size="small">{dotted(...details)}</Text>}
+      <ChangeWarnings change={change} />
+    </View>
+  );
+
+  const tryUndo = () => {
+    setUndoTriedOn(scheduled);
+    run(undo);
+  };
+
+  return (
+    <>
+      <Problem text={undoTriedOn === scheduled ? problem : null} />
+      <Inverted testID="change-bar" style={styles.bar}>
+        {hasList ? (
+          <Tappable
+            accessibilityHint="Lists the vendors to tell"
+            onPress={() => setListedFor(scheduled)}
+            style={styles.words}
+          >
+            {words}
+          </Tappable>
+        ) : (
+          <View style={styles.words}>{words}</View>
+        )}
+        <Button kind="plain" tone="accent" onPress={tryUndo}>
+          Undo
+        </Button>
+        <IconButton icon="close" label="Dismiss" size={20} onPress={dismiss} />
+      </Inverted>
+      {listedFor === scheduled && <ChangeSheet change={change} onClose={() => setListedFor(null)} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, justifyContent: 'center', paddingLeft: 14, paddingVertical: 8 },
+});

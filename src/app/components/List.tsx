@@ -1,0 +1,17 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+
+type Props<Item> = FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
+
+/** Holds little more than the rows in view, so that a change to 300 rows paints as quickly as one to 15. */
+export const List = <Item,>(props: Props<Item>): ReactElement => (
+  <FlatList
+    initialNumToRender={10}
+    maxToRenderPerBatch={10}
+    windowSize={3}
+    keyboardShouldPersistTaps="handled"
+    // Clipping takes the focus from an input on Android.
+    removeClippedSubviews={false}
+    {...props}
+  />
+);

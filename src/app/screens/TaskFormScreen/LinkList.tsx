@@ -1,0 +1,131 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View, type FlatList } from 'react-native';
+
+import type { ScheduledPlan } from '../../../entities/schedule';
+import { createLinkSearch } from '../../../usecases/linkOptions';
+import { loopingPredecessors, loopingSuccessors } from '../../../usecases/loops';
+import { dotted } from '../../../usecases/phrases';
+import { taskEntries, type TaskEntry } from '../../../usecases/runSheet';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { Segments } from '../../components/Segments';
+import { Text } from '../../components/Text';
+import { TextBox } from '../../components/TextBox';
+import { GUTTER } from '../../styles/metrics';
+import type { TaskControl } from './taskFormSchema';
+import { TickRow } from './TickRow';
+
+type Props = {
+  control: TaskControl;
+  scheduled: ScheduledPlan;
+  taskId: string | null;
+  /** Counts the tasks saved without leaving the form. The list starts afresh for each. */
+  round: number;
+  /** The form's other fields, which scroll with the list. */
+  children: ReactNode;
+};
+
+type Side = 'after' | 'before';
+
+export const LinkList = ({ control, scheduled, taskId, round, children }: Props): ReactElement => {
+  const list = useRef<FlatList<TaskEntry>>(null);
+  const ticks = {
+    after: useController({ control, name: 'predecessorIds' }).field,
+    before: useController({ control, name: 'successorIds' }).field,
+  };
+
+  // `first` holds the ticks as they were when the list was last asked for, so rows stay put while being ticked.
+  const ask = (side: Side, query: string) => ({ round, side, query, first: ticks[side].value });
+  const [asked, setAsked] = useState(() => ask('after', ''));
+  if (asked.round !== round) setAsked({ ...ask('after', ''), first: [] });
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [round]);
+
+  const { side, query, first } = asked;
+  const others = useMemo(() => taskEntries(scheduled).filter(({ task }) => task.id !== taskId), [scheduled, taskId]);
+  const search = useMemo(() => createLinkSearch(others), [others]);
+  const options = useMemo(() => search(query, first), [search, query, first]);
+
+  const { value: tickedIds, onChange } = ticks[side];
+  const oppositeIds = ticks[side === 'after' ? 'before' : 'after'].value;
+  const looping = useMemo(
+    () =>
+      side === 'after'
+        ? loopingPredecessors(scheduled.plan, { id: taskId, successorIds: oppositeIds })
+        : loopingSuccessors(scheduled.plan, { id: taskId, predecessorIds: oppositeIds }),
+    [scheduled, taskId, side, oppositeIds],
+  );
+
+  const sideOption = (value: Side) => {
+    const count = ticks[value].value.length;
+    return { value, label: dotted(`Comes ${value}`, count > 0 && String(count)) };
+  };
+
+  const header = (
+    <View style={styles.fields}>
+      {children}
+      {others.length > 0 && (
+        <View>
+          <Segments
+            options={[sideOption('after'), sideOption('before')]}
+            value={side}
+            onChange={(next) => setAsked(ask(next, ''))}
+          />
+          <TextBox
+            label="Search tasks"
+            placeholder="Search tasks"
+            returnKeyType="search"
+            autoCorrect={false}
+            value={query}
+            onChangeText={(next) => setAsked(ask(side, next))}
+            leading={<Icon name="search" tone="muted" />}
+            trailing={
+              query !== '' && (
+                <IconButton icon="close" size={18} label="Clear search" onPress={() => setAsked(ask(side, ''))} />
+              )
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  const renderOption = ({ item: { task, crew } }: { item: TaskEntry }) => {
+    const ticked = tickedIds.includes(task.id);
+    const loops = !ticked && looping.has(task.id);
+    return (
+      <TickRow
+        text={task.name}
+        note={loops ? 'would create a loop' : crew.name}
+        ticked={ticked}
+        disabled={loops}
+        onPress={() => onChange(ticked ? tickedIds.filter((id) => id !== task.id) : [...tickedIds, task.id])}
+        style={styles.option}
+      />
+    );
+  };
+
+  return (
+    <List
+      ref={list}
+      data={options}
+      keyExtractor={({ task }) => task.id}
+      renderItem={renderOption}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Text size="small" tone="muted" style={styles.empty}>
+          {others.length === 0
+            ? 'Once there is a second task, you can say here which comes first.'
+            : 'No task matches this search.'}
+        </Text>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 8 },
+  option: { paddingHorizontal: GUTTER },
+  empty: { paddingHorizontal: GUTTER, paddingVertical: 16 },
+});

@@ -1,0 +1,75 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScheduledPlan } from '../../../entities/schedule';
+import { readWholeNumber, tidyName } from '../../../entities/typedText';
+import { describeChange } from '../../../usecases/describeChange';
+import { isRefusal } from '../../../usecases/edits/edit';
+import { firstTwo } from '../../../usecases/phrases';
+import { previewTask } from '../../../usecases/previewTask';
+import { createTimeLabels } from '../../../usecases/time/timeLabels';
+import { ChangeWarnings } from '../../components/ChangeWarnings';
+import { Leeway } from '../../components/Leeway';
+import { Text } from '../../components/Text';
+import { usePreferences } from '../../contexts/runtime';
+import { useTheme } from '../../contexts/theme';
+import { useKeyboardIsUp } from '../../hooks/useKeyboardIsUp';
+import { clockOf } from '../../stores/createPreferences';
+import { RADIUS } from '../../styles/metrics';
+import type { TaskControl } from './taskFormSchema';
+
+type Props = { control: TaskControl; scheduled: ScheduledPlan };
+
+/** What Save would do: the task's times, and who would move. */
+export const Preview = ({ control, scheduled }: Props): ReactElement | null => {
+  const theme = useTheme();
+  const clock = usePreferences(clockOf);
+  const hidden = useKeyboardIsUp();
+  const [id, duration, vendorId, newVendorName, predecessorIds, successorIds] = useWatch({
+    control,
+    name: ['id', 'durationMin', 'vendorId', 'newVendorName', 'predecessorIds', 'successorIds'],
+  });
+
+  const preview = useMemo(() => {
+    if (hidden) return null;
+    const typedVendor = tidyName(newVendorName ?? '');
+    const vendor = typedVendor ? { name: typedVendor } : { id: newVendorName === null ? vendorId : null };
+    const durationMin = readWholeNumber(duration);
+    const outcome = previewTask(scheduled, { id, name: '', durationMin, vendor, predecessorIds, successorIds });
+    if (isRefusal(outcome)) return null;
+
+    const { after, times } = outcome;
+    const now = Date.now();
+    const range = createTimeLabels(after, clock, now).range(times.ls, times.lf);
+    return { times, range, change: describeChange(scheduled, after, clock, now) };
+  }, [hidden, scheduled, clock, id, duration, vendorId, newVendorName, predecessorIds, successorIds]);
+  if (!preview) return null;
+
+  const { times, range, change } = preview;
+  return (
+    <View testID="preview" style={[styles.preview, { backgroundColor: theme.accentTint }]}>
+      <View style={styles.headline}>
+        <Text weight="semibold" style={styles.range}>{`Runs ${range}`}</Text>
+        <Leeway times={times} />
+      </View>
+      <Text size="small" numberOfLines={3}>
+        {firstTwo(change.arrivals, ({ vendor, shift }) => `${vendor.name} ${shift}`, ' · ') || 'No arrivals move'}
+      </Text>
+      {!!change.setup && <Text size="small">{change.setup}</Text>}
+      <ChangeWarnings change={change} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  preview: { paddingHorizontal: 14, paddingVertical: 8, borderRadius: RADIUS.control },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  range: { flexShrink: 1 },
+});
