@@ -44,6 +44,19 @@ export const drive = (page) => {
       await expect(app.heading('Edit task')).toBeVisible();
     },
 
+    setDuration: async (taskName, minutes) => {
+      await app.editTask(taskName);
+      await app.field('Duration in minutes').fill(String(minutes));
+      await app.tap('Save');
+      await expect(app.all('change-bar')).toBeVisible();
+    },
+
+    /** Both taps reach the button itself, however soon its screen closes. */
+    doubleTap: async (name) => {
+      await expect(app.button(name)).toBeEnabled();
+      await app.button(name).evaluate((button) => [button.click(), button.click()]);
+    },
+
     /** Waits until a screen reader would read these rows so. */
     expectRows: (testId, spoken) =>
       expect.poll(() => app.all(testId).evaluateAll((rows) => rows.map((row) => row.ariaLabel))).toEqual(spoken),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScheduledPlan } from '../../../entities/schedule';
 import { dotted } from '../../../usecases/phrases';
 import { usePlanner } from '../../contexts/runtime';
+import { useHeld } from '../../hooks/useHeld';
 import { useLastChange } from '../../hooks/useLastChange';
 import { useWrite } from '../../hooks/useWrite';
 import { Button } from '../Button';
@@ -19,10 +20,11 @@ type Props = { scheduled: ScheduledPlan };
 
 /** Says what the last change did, lists the vendors to tell, and takes the change back. */
 export const ChangeBar = ({ scheduled }: Props): ReactElement | null => {
-  const change = useLastChange(scheduled);
   const undo = usePlanner((planner) => planner.undo);
   const dismiss = usePlanner((planner) => planner.dismissChange);
-  const { run, problem } = useWrite();
+  const { run, busy, problem } = useWrite();
+  // The times go back at once, but the bar leaves only when that is stored.
+  const change = useHeld(useLastChange(scheduled), busy);
   const [undoTriedOn, setUndoTriedOn] = useState<ScheduledPlan | null>(null);
   const [listedFor, setListedFor] = useState<ScheduledPlan | null>(null);
   if (!change) return null;

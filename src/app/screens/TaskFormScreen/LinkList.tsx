@@ -17,19 +17,20 @@ import { GUTTER } from '../../styles/metrics';
 import type { TaskControl } from './taskFormSchema';
 import { TickRow } from './TickRow';
 
+type Side = 'after' | 'before';
+
 type Props = {
   control: TaskControl;
   scheduled: ScheduledPlan;
   taskId: string | null;
+  opensOn: Side;
   /** Counts the tasks saved without leaving the form. The list starts afresh for each. */
   round: number;
   /** The form's other fields, which scroll with the list. */
   children: ReactNode;
 };
 
-type Side = 'after' | 'before';
-
-export const LinkList = ({ control, scheduled, taskId, round, children }: Props): ReactElement => {
+export const LinkList = ({ control, scheduled, taskId, opensOn, round, children }: Props): ReactElement => {
   const list = useRef<FlatList<TaskEntry>>(null);
   const ticks = {
     after: useController({ control, name: 'predecessorIds' }).field,
@@ -38,7 +39,7 @@ export const LinkList = ({ control, scheduled, taskId, round, children }: Props)
 
   // `first` holds the ticks as they were when the list was last asked for, so rows stay put while being ticked.
   const ask = (side: Side, query: string) => ({ round, side, query, first: ticks[side].value });
-  const [asked, setAsked] = useState(() => ask('after', ''));
+  const [asked, setAsked] = useState(() => ask(opensOn, ''));
   if (asked.round !== round) setAsked({ ...ask('after', ''), first: [] });
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [round]);
 

@@ -68,7 +68,13 @@ export const TaskFormScreen = withPlan<'TaskForm'>(({ navigation, route, schedul
         )
       }
     >
-      <LinkList control={control} scheduled={scheduled} taskId={task?.id ?? null} round={savedNames.length}>
+      <LinkList
+        control={control}
+        scheduled={scheduled}
+        taskId={task?.id ?? null}
+        opensOn={offered ? 'before' : 'after'}
+        round={savedNames.length}
+      >
         <TaskFields control={control} vendors={plan.vendors} focusName={!task && !offered} round={savedNames.length} />
       </LinkList>
       <Footer>
