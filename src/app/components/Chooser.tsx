@@ -13,10 +13,17 @@ import { Text } from './Text';
 
 export type Choice = { value: string; label: string; colour?: string };
 
-type Props = { label: string; choices: Choice[]; value: string; onChange: (value: string) => void };
+type Props = {
+  label: string;
+  choices: Choice[];
+  value: string;
+  onChange: (value: string) => void;
+  /** Sets the value beside the arrow, for a row that begins with a label. */
+  trailing?: boolean;
+};
 
 /** The platform's picker behind a face of the app's own. It grows to fill the row that it stands in. */
-export const Chooser = ({ label, choices, value, onChange }: Props): ReactElement => {
+export const Chooser = ({ label, choices, value, onChange, trailing }: Props): ReactElement => {
   const theme = useTheme();
   const [active, setActive] = useState(false);
   const chosen = choices.find((choice) => choice.value === value);
@@ -39,7 +46,7 @@ export const Chooser = ({ label, choices, value, onChange }: Props): ReactElemen
   const face = (
     <View aria-hidden style={styles.face}>
       {chosen?.colour !== undefined && <Dot colour={chosen.colour} />}
-      <Text tone={active ? 'accent' : 'text'} numberOfLines={2} style={styles.value}>
+      <Text tone={active ? 'accent' : 'text'} numberOfLines={2} style={[styles.value, trailing && styles.trailing]}>
         {chosen?.label}
       </Text>
       <Icon name="down" />
@@ -84,8 +91,9 @@ export const Chooser = ({ label, choices, value, onChange }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   chooser: { flexGrow: 1, flexShrink: 1 },
-  face: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TARGET },
+  face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 8, minHeight: TARGET },
   value: { flexGrow: 1, flexShrink: 1 },
+  trailing: { flexGrow: 0 },
   // Android's screen reader skips a view whose opacity is 0.
   overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 },
 });

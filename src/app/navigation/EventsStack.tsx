@@ -5,6 +5,7 @@ import { usePlanner } from '../contexts/runtime';
 import { EventDetailScreen } from '../screens/EventDetailScreen';
 import { DuplicateEventScreen, EditEventScreen, NewEventScreen } from '../screens/EventFormScreen';
 import { EventListScreen } from '../screens/EventListScreen';
+import { ExportScreen } from '../screens/ExportScreen';
 import { TaskFormScreen } from '../screens/TaskFormScreen';
 import { VendorsScreen } from '../screens/VendorsScreen';
 import type { EventsRoutes } from './routes';
@@ -25,6 +26,7 @@ export const EventsStack = (): ReactElement => {
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
         <Stack.Screen name="TaskForm" component={TaskFormScreen} />
         <Stack.Screen name="Vendors" component={VendorsScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,0 +1,5 @@
+/** A line, or as much of a long one as ends between two tasks within about half a screen of text. */
+const PIECE = /.{1,500}$|.{1,500} \| |.+/g;
+
+/** One vendor's line can hold 300 tasks, so long lines are cut up too: a list lays out each of its rows whole. */
+export const previewRows = (text: string): string[] => text.split('\n').flatMap((line) => line.match(PIECE) ?? '');
