@@ -35,6 +35,7 @@ export default defineConfig([
     files: ['src/**'],
     rules: {
       'react-native/no-color-literals': 'error',
+      'react-native/no-raw-text': ['error', { skip: ['Button'] }],
       'no-restricted-globals': ['error', { name: 'structuredClone', message: missingInHermes }, 'window', 'document'],
       'no-restricted-properties': [
         'error',
@@ -50,6 +51,10 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name="fontWeight"]', message: 'Android picks a font by name: set fontFamily.' },
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'On a phone, even a space must stand inside a Text.',
+        },
         { selector: 'Literal[value="web"], Property[key.name="web"]', message: 'src does not know of the browser.' },
         {
           selector:

@@ -45,7 +45,7 @@ test('"Arrive earlier" offers the fewest minutes, and stores nothing until Save'
 
   await expect(app.row('arrival-row', 'Florist')).toContainText('15:50Florist3 tasks');
   await expect(app.all('change-bar')).toContainText('1 arrival moved · 1 clash cleared');
-  await expect(app.button('Vendors, 1 clash')).toBeVisible();
+  await expect(app.tab('Vendors, 1 clash')).toBeVisible();
 });
 
 test('"Arrive earlier" says when no duration helps, or the event is full', async ({ app, page }) => {

@@ -59,7 +59,10 @@ test('the wedding takes at most 4.5 taps a task, and reads right after a reload'
   await app.tap('Save');
 
   let taps = 0;
-  const count = (action, cost = 1) => ((taps += cost), action);
+  const count = (action, cost = 1) => {
+    taps += cost;
+    return action;
+  };
   const vendors = new Set([null]);
   let vendorShown = null;
 

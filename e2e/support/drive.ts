@@ -15,7 +15,7 @@ export const drive = (page) => {
     all: (testId) => visible(phone.getByTestId(testId)),
     row: (testId, name) => app.all(testId).filter({ has: page.getByText(name, { exact: true }) }),
     option: (name) => phone.getByRole('checkbox').filter({ has: page.getByText(name, { exact: true }) }),
-    tap: (name) => app.button(name).click(),
+    tap: (name) => app.button(name).or(app.tab(name)).click(),
     confirm: (name = 'Delete') => phone.getByRole('alertdialog').getByRole('button', { name, exact: true }).click(),
 
     failNextWrite: () => page.evaluate(() => window.workbench.failNextWrite()),

@@ -31,7 +31,7 @@ export const Screen = ({ title, onBack, actions, children }: Props): ReactElemen
           role="heading"
           size={onBack ? 'title' : 'display'}
           weight={onBack ? 'semibold' : 'bold'}
-          numberOfLines={2}
+          numberOfLines={1}
           style={styles.title}
         >
           {title}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { SegmentedButtons } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import { useTheme } from '../contexts/theme';
-import { RADIUS } from '../styles/metrics';
-import { FONTS, TYPE_SIZES } from '../styles/type';
+import { RADIUS, TARGET } from '../styles/metrics';
 import { Icon } from './Icon';
+import { Text } from './Text';
 
 type Props<Value extends string> = {
   /** `warning` puts the clash sign on a segment, and is added to its name. */
@@ -14,47 +14,49 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
 };
 
-const clashSign = () => <Icon name="warning" size={18} tone="clash" />;
-
-/** Paper rounds a segment's ripple by five times this. */
-const RIPPLE_SHAPE = { roundness: RADIUS.control / 5 };
-
+/** Built on Paper's ripple, since its SegmentedButtons cut their words short at 320 px and with large text. */
 export const Segments = <Value extends string>({ options, value, onChange }: Props<Value>): ReactElement => {
   const theme = useTheme();
+  const minWidth = `${75 / options.length}%` as const;
 
   return (
-    <SegmentedButtons
-      value={value}
-      onValueChange={onChange}
-      theme={RIPPLE_SHAPE}
-      style={[styles.track, { backgroundColor: theme.soft }]}
-      buttons={options.map((option) => ({
-        value: option.value,
-        label: option.label,
-        accessibilityLabel: option.warning && `${option.label}, ${option.warning}`,
-        icon: option.warning ? clashSign : undefined,
-        checkedColor: theme.text,
-        uncheckedColor: theme.muted,
-        style: styles.segment,
-        labelStyle: [styles.label, option.value === value && styles.chosenLabel],
-      }))}
-    />
+    <View role="tablist" style={[styles.track, { backgroundColor: theme.soft }]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <TouchableRipple
+            key={option.value}
+            role="tab"
+            aria-selected={chosen}
+            aria-label={option.warning && `${option.label}, ${option.warning}`}
+            borderless
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, { minWidth }]}
+          >
+            <View style={[styles.face, chosen && { backgroundColor: theme.raised }]}>
+              {!!option.warning && <Icon name="warning" size={18} tone="clash" />}
+              <Text weight="semibold" tone={chosen ? 'text' : 'muted'} style={styles.label}>
+                {option.label}
+              </Text>
+            </View>
+          </TouchableRipple>
+        );
+      })}
+    </View>
   );
 };
 
-const corner = RADIUS.control - 2;
-
 const styles = StyleSheet.create({
-  track: { flexWrap: 'wrap', padding: 2, borderRadius: RADIUS.control },
-  segment: {
-    flex: undefined,
-    flexGrow: 1,
-    borderWidth: 0,
-    borderTopLeftRadius: corner,
-    borderTopRightRadius: corner,
-    borderBottomLeftRadius: corner,
-    borderBottomRightRadius: corner,
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control },
+  segment: { flexGrow: 1, maxWidth: '100%', padding: 3, borderRadius: RADIUS.control },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    minHeight: TARGET - 6,
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.control - 2,
   },
-  label: { ...TYPE_SIZES.body, fontFamily: FONTS.regular, marginVertical: 2.5 },
-  chosenLabel: { fontFamily: FONTS.semibold },
+  label: { flexShrink: 1 },
 });

@@ -11,11 +11,21 @@ export type TextBoxProps = Omit<TextInputProps, 'onBlur' | 'onFocus'> & {
   invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  onFocus?: () => void;
   onBlur?: () => void;
   ref?: Ref<TextInput>;
 };
 
-export const TextBox = ({ label, invalid, leading, trailing, onBlur, style, ...props }: TextBoxProps): ReactElement => {
+export const TextBox = ({
+  label,
+  invalid,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextBoxProps): ReactElement => {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
   const restingTone = focused ? 'accent' : 'line';
@@ -30,7 +40,10 @@ export const TextBox = ({ label, invalid, leading, trailing, onBlur, style, ...p
         keyboardAppearance={theme.scheme}
         autoComplete="off"
         {...props}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => {
           setFocused(false);
           onBlur?.();

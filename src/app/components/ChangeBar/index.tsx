@@ -18,6 +18,9 @@ import { ChangeSheet } from './ChangeSheet';
 
 type Props = { scheduled: ScheduledPlan };
 
+/** The most letters that fit one line of a narrow phone at the full size. */
+const SHORT_HEADLINE = 20;
+
 /** Says what the last change did, lists the vendors to tell, and takes the change back. */
 export const ChangeBar = ({ scheduled }: Props): ReactElement | null => {
   const undo = usePlanner((planner) => planner.undo);
@@ -29,11 +32,15 @@ export const ChangeBar = ({ scheduled }: Props): ReactElement | null => {
   const [listedFor, setListedFor] = useState<ScheduledPlan | null>(null);
   if (!change) return null;
 
-  const [headline, ...details] = [change.title, change.setup, change.tally].filter(Boolean);
+  const [headline = '', ...details] = [change.title, change.setup, change.tally].filter(Boolean);
   const hasList = change.arrivals.length + change.newClashes.length > 0;
   const words = (
     <View aria-live="polite">
-      <Text weight="semibold" numberOfLines={3}>
+      <Text
+        size={headline.length > SHORT_HEADLINE ? 'small' : 'body'}
+        weight="semibold"
+        numberOfLines={change.title ? 2 : undefined}
+      >
         {headline}
       </Text>
       {details.length > 0 && <Text size="small">{dotted(...details)}</Text>}

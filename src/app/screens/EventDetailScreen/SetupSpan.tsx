@@ -20,50 +20,53 @@ export const SetupSpan = ({ scheduled: { plan, schedule }, labels }: Props): Rea
 
   return (
     <View testID="setup-span" style={styles.span}>
-      <View accessible style={styles.setup}>
-        <Text size="small" tone="muted">
-          Setup starts
-        </Text>
-        <Text size="display" weight="bold" tone="accent" tabular>
-          {setup.clock}
-        </Text>
-        {setup.markers.map((marker) => (
-          <Text key={marker} size="small" tone="accent">
-            {marker}
+      <View style={styles.times}>
+        <View accessible style={styles.setup}>
+          <Text size="small" tone="muted">
+            Setup starts
           </Text>
-        ))}
-      </View>
-      {/* The length wraps out of sight where the two times leave it no room. The Summary has it too. */}
-      <View style={styles.between}>
-        <View style={styles.strut} />
-        {schedule.setupStart !== null && (
-          <View style={[styles.arrow, { borderColor: muted }]}>
-            <Text size="small" tone="muted">
-              {labels.setupSpan()}
+          <Text size="display" weight="bold" tone="accent" tabular>
+            {setup.clock}
+          </Text>
+          {setup.markers.map((marker) => (
+            <Text key={marker} size="small" tone="accent">
+              {marker}
             </Text>
-            <View style={[styles.arrowHead, { borderColor: muted }]} />
-          </View>
-        )}
-      </View>
-      <View accessible style={styles.event}>
-        <Text size="small" tone="muted" style={styles.right}>
-          {`Event, ${labels.date(schedule.eventStart)}`}
-        </Text>
-        <Text size="display" weight="bold" tabular style={styles.right}>
-          {labels.time(schedule.eventStart)}
-        </Text>
-        {timeZone !== deviceZone && (
-          <Text size="tiny" tone="muted" style={styles.right}>
-            {zoneText(timeZone)}
+          ))}
+        </View>
+        {/* The length wraps out of sight where the two times leave it no room. The Summary has it too. */}
+        <View style={styles.between}>
+          <View style={styles.strut} />
+          {schedule.setupStart !== null && (
+            <View style={[styles.arrow, { borderColor: muted }]}>
+              <Text size="small" tone="muted">
+                {labels.setupSpan()}
+              </Text>
+              <View style={[styles.arrowHead, { borderColor: muted }]} />
+            </View>
+          )}
+        </View>
+        <View accessible style={styles.event}>
+          <Text size="small" tone="muted" style={styles.right}>
+            {`Event, ${labels.date(schedule.eventStart)}`}
           </Text>
-        )}
+          <Text size="display" weight="bold" tabular style={styles.right}>
+            {labels.time(schedule.eventStart)}
+          </Text>
+        </View>
       </View>
+      {timeZone !== deviceZone && (
+        <Text size="tiny" tone="muted" style={styles.right}>
+          {zoneText(timeZone)}
+        </Text>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  span: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: GUTTER, paddingBottom: 12 },
+  times: { flexDirection: 'row', alignItems: 'flex-start' },
+  span: { paddingHorizontal: GUTTER, paddingBottom: 12 },
   setup: { maxWidth: '55%' },
   event: { flexShrink: 1 },
   right: { textAlign: 'right' },

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode, RefObject } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import { LIMITS } from '../../../entities/limits';
 import { countCharacters, tidyNotes } from '../../../entities/typedText';
@@ -45,6 +45,11 @@ export const EventForm = ({ title, initial, focusName, actions, finished, onSave
   });
   const notesLength = countCharacters(tidyNotes(useWatch({ control, name: 'notes' })));
 
+  // iOS does not bring a field of several lines above the keyboard by itself.
+  const scroller = useRef<ScrollView>(null);
+  const notesInput = useRef<TextInput>(null);
+  const keepNotesInView = () => notesInput.current?.isFocused() && scroller.current?.scrollToEnd();
+
   const close = () => {
     finished.current = true;
     onSaved();
@@ -53,7 +58,13 @@ export const EventForm = ({ title, initial, focusName, actions, finished, onSave
 
   return (
     <Screen title={title} onBack={navigation.goBack} actions={actions}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <ScrollView
+        ref={scroller}
+        onLayout={keepNotesInView}
+        onContentSizeChange={keepNotesInView}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
         <FormTextField control={control} name="name" label="Name" autoFocus={focusName} returnKeyType="done" />
         <TargetStartField control={control} />
         <FormTextField
@@ -67,7 +78,15 @@ export const EventForm = ({ title, initial, focusName, actions, finished, onSave
           trailing={<Text tone="muted">min</Text>}
         />
         <View>
-          <FormTextField control={control} name="notes" label="Notes (optional)" multiline style={styles.notes} />
+          <FormTextField
+            control={control}
+            name="notes"
+            ref={notesInput}
+            onFocus={keepNotesInView}
+            label="Notes (optional)"
+            multiline
+            style={styles.notes}
+          />
           <Text size="small" tone={notesLength > LIMITS.notes ? 'danger' : 'muted'} style={styles.counter}>
             {`${notesLength} / ${LIMITS.notes}`}
           </Text>

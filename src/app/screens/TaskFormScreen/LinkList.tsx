@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ScheduledPlan } from '../../../entities/schedule';
 import { createLinkSearch } from '../../../usecases/linkOptions';
@@ -16,6 +16,7 @@ import { TextBox } from '../../components/TextBox';
 import { GUTTER } from '../../styles/metrics';
 import type { TaskControl } from './taskFormSchema';
 import { TickRow } from './TickRow';
+import { useSearchScroll } from './useSearchScroll';
 
 type Side = 'after' | 'before';
 
@@ -31,7 +32,7 @@ type Props = {
 };
 
 export const LinkList = ({ control, scheduled, taskId, opensOn, round, children }: Props): ReactElement => {
-  const list = useRef<FlatList<TaskEntry>>(null);
+  const scroll = useSearchScroll<TaskEntry>(round);
   const ticks = {
     after: useController({ control, name: 'predecessorIds' }).field,
     before: useController({ control, name: 'successorIds' }).field,
@@ -41,7 +42,6 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
   const ask = (side: Side, query: string) => ({ round, side, query, first: ticks[side].value });
   const [asked, setAsked] = useState(() => ask(opensOn, ''));
   if (asked.round !== round) setAsked({ ...ask('after', ''), first: [] });
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [round]);
 
   const { side, query, first } = asked;
   const others = useMemo(() => taskEntries(scheduled).filter(({ task }) => task.id !== taskId), [scheduled, taskId]);
@@ -67,7 +67,7 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
     <View style={styles.fields}>
       {children}
       {others.length > 0 && (
-        <View>
+        <View onLayout={scroll.onSearchLayout}>
           <Segments
             options={[sideOption('after'), sideOption('before')]}
             value={side}
@@ -79,6 +79,7 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
             returnKeyType="search"
             autoCorrect={false}
             value={query}
+            onFocus={scroll.onSearchFocus}
             onChangeText={(next) => setAsked(ask(side, next))}
             leading={<Icon name="search" tone="muted" />}
             trailing={
@@ -109,16 +110,14 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
 
   return (
     <List
-      ref={list}
+      {...scroll.listProps}
       data={options}
       keyExtractor={({ task }) => task.id}
       renderItem={renderOption}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Text size="small" tone="muted" style={styles.empty}>
-          {others.length === 0
-            ? 'Once there is a second task, you can say here which comes first.'
-            : 'No task matches this search.'}
+          {others.length === 0 ? 'Links appear here once there is another task.' : 'No task matches this search.'}
         </Text>
       }
     />

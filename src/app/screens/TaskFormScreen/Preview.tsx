@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { ScheduledPlan } from '../../../entities/schedule';
 import { readWholeNumber, tidyName } from '../../../entities/typedText';
@@ -21,10 +21,14 @@ import type { TaskControl } from './taskFormSchema';
 
 type Props = { control: TaskControl; scheduled: ScheduledPlan };
 
+/** A longer preview scrolls, so that the form keeps its room. */
+const MOST_OF_SCREEN = 0.18;
+
 /** What Save would do: the task's times, and who would move. */
 export const Preview = ({ control, scheduled }: Props): ReactElement | null => {
   const theme = useTheme();
   const clock = usePreferences(clockOf);
+  const { height } = useWindowDimensions();
   const hidden = useKeyboardIsUp();
   const [id, duration, vendorId, newVendorName, predecessorIds, successorIds] = useWatch({
     control,
@@ -48,22 +52,29 @@ export const Preview = ({ control, scheduled }: Props): ReactElement | null => {
 
   const { times, range, change } = preview;
   return (
-    <View testID="preview" style={[styles.preview, { backgroundColor: theme.accentTint }]}>
+    <ScrollView
+      testID="preview"
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      style={[styles.preview, { backgroundColor: theme.accentTint, maxHeight: height * MOST_OF_SCREEN }]}
+      contentContainerStyle={styles.content}
+    >
       <View style={styles.headline}>
         <Text weight="semibold" style={styles.range}>{`Runs ${range}`}</Text>
         <Leeway times={times} />
       </View>
-      <Text size="small" numberOfLines={3}>
+      <Text size="small">
         {firstTwo(change.arrivals, ({ vendor, shift }) => `${vendor.name} ${shift}`, ' · ') || 'No arrivals move'}
       </Text>
       {!!change.setup && <Text size="small">{change.setup}</Text>}
       <ChangeWarnings change={change} />
-    </View>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  preview: { paddingHorizontal: 14, paddingVertical: 8, borderRadius: RADIUS.control },
+  preview: { flexGrow: 0, borderRadius: RADIUS.control },
+  content: { paddingHorizontal: 14, paddingVertical: 8 },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

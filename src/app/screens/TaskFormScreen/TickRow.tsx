@@ -35,7 +35,7 @@ export const TickRow = ({ text, note, ticked, disabled, onPress, style }: Props)
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6 },
   words: {
     flex: 1,
     flexDirection: 'row',

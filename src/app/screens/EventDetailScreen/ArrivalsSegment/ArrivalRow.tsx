@@ -49,7 +49,9 @@ export const ArrivalRow = ({ entry, everyone, labels, timeWidth, onOpen, onArriv
         <TimeColumn start={labels.read(arrival)} width={timeWidth} tone={clash ? 'clash' : undefined} />
         <Dot colour={vendor.colour} />
         <View style={styles.words}>
-          <Text weight="semibold">{vendor.name}</Text>
+          <Text weight="semibold" numberOfLines={3}>
+            {vendor.name}
+          </Text>
           <Text size="small" tone={clash ? 'clash' : 'muted'}>
             {note}
           </Text>
