@@ -7,6 +7,7 @@ import { DuplicateEventScreen, EditEventScreen, NewEventScreen } from '../screen
 import { EventListScreen } from '../screens/EventListScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { TaskFormScreen } from '../screens/TaskFormScreen';
+import { TimelineScreen } from '../screens/TimelineScreen';
 import { VendorsScreen } from '../screens/VendorsScreen';
 import type { EventsRoutes } from './routes';
 
@@ -27,6 +28,8 @@ export const EventsStack = (): ReactElement => {
         <Stack.Screen name="TaskForm" component={TaskFormScreen} />
         <Stack.Screen name="Vendors" component={VendorsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        {/* From iOS 26 a swipe anywhere goes back, which would take the chart's own. */}
+        <Stack.Screen name="Timeline" component={TimelineScreen} options={{ fullScreenGestureEnabled: false }} />
       </Stack.Group>
     </Stack.Navigator>
   );
