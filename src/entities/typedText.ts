@@ -24,8 +24,8 @@ export const nameKey = (name: string): string =>
     .toLowerCase()
     .replace(/i\u0307/g, 'i')
     .toUpperCase()
-    .replace(/[‘’ʼ]/g, "'")
-    .replace(/[“”]/g, '"');
+    .replace(/[‘’‚‹›ʼ]/g, "'")
+    .replace(/[“”„«»]/g, '"');
 
 /** A name's key without its accents. */
 export const searchKey = (text: string): string =>
