@@ -2,7 +2,7 @@ import type { ScheduledPlan } from '../entities/schedule';
 import { tasksByStart, type TaskEntry } from './runSheet';
 
 export type CriticalStep = TaskEntry & {
-  /** The critical tasks that this one waits for, with not a minute between. */
+  /** The critical tasks that this one waits for, with not a minute between, in the order of the list. */
   waitsFor: TaskEntry[];
   linkedToPrevious: boolean;
   linkedToNext: boolean;
@@ -27,5 +27,6 @@ export const criticalPath = (scheduled: ScheduledPlan): CriticalStep[] => {
     steps[to]!.waitsFor.push(entries[from]!);
     if (to === from + 1) steps[from]!.linkedToNext = steps[to]!.linkedToPrevious = true;
   }
+  for (const { waitsFor } of steps) waitsFor.sort((a, b) => placeOf.get(a.task.id)! - placeOf.get(b.task.id)!);
   return steps;
 };
