@@ -41,6 +41,7 @@ export const MIGRATIONS: string[][] = [
       FOREIGN KEY (event_id, predecessor_id) REFERENCES tasks (event_id, id) ON DELETE CASCADE,
       FOREIGN KEY (event_id, successor_id) REFERENCES tasks (event_id, id) ON DELETE CASCADE
     ) STRICT, WITHOUT ROWID`,
-    'CREATE INDEX dependencies_by_successor ON dependencies (event_id, successor_id)',
+    // With event_id first, SQLite passes this index over and reads all of the event's links by the primary key.
+    'CREATE INDEX dependencies_by_successor ON dependencies (successor_id)',
   ],
 ];
