@@ -57,6 +57,13 @@ export const createPlanner = async (eventStore: EventStore, stamp: () => Stamp):
         };
       });
 
+    /** Only the change that led to a plan on screen may stay on offer: undoing any other would erase later work. */
+    const showStored = (stored: ScheduledPlan, earlierChange: LastChange | null) => {
+      const { lastChange } = get();
+      if (lastChange && lastChange.after.plan.event.id !== stored.plan.event.id) show(stored, lastChange);
+      else show(stored, earlierChange?.after === stored ? earlierChange : null);
+    };
+
     const showThenWrite = (current: ScheduledPlan, next: ScheduledPlan, lastChange: LastChange | null): Write => {
       const earlier = { lastChange: get().lastChange, dismissals };
       const ticket = { eventId: current.plan.event.id };
@@ -64,12 +71,13 @@ export const createPlanner = async (eventStore: EventStore, stamp: () => Stamp):
       show(next, lastChange);
 
       return turns.runExclusive(async () => {
-        if (!pending.delete(ticket)) return SAVE_FAILED;
+        // Writing a change that waited behind its event's deletion would bring the event back.
+        if (!pending.delete(ticket) || !get().plans.has(ticket.eventId)) return SAVE_FAILED;
         const failure = await attemptWrite(() => eventStore.savePlan(current.plan, next.plan));
-        if (failure && get().plans.has(ticket.eventId)) {
+        if (failure) {
           // The event's later changes were built on this one, so they go with it.
           for (const later of pending) if (later.eventId === ticket.eventId) pending.delete(later);
-          show(current, earlier.dismissals === dismissals ? earlier.lastChange : null);
+          showStored(current, earlier.dismissals === dismissals ? earlier.lastChange : null);
         }
         return failure;
       });
