@@ -2,7 +2,7 @@ import type { Plan } from '../entities/plan';
 import type { Schedule, ScheduledPlan } from '../entities/schedule';
 import type { Clock } from '../entities/settings';
 import { UNASSIGNED } from '../entities/vendorColours';
-import { dotted, taskCountText } from './phrases';
+import { taskCountText } from './phrases';
 import { tasksByStart, vendorsByArrival, type TaskEntry, type VendorEntry } from './runSheet';
 import { createTimeLabels, type TimeLabels } from './time/timeLabels';
 
@@ -40,7 +40,7 @@ const linesByTime = (scheduled: ScheduledPlan, labels: TimeLabels): string[] => 
 
   return tasksByStart(scheduled).flatMap((entry) => {
     const arriving = vendorByFirstTask.get(entry.task);
-    const line = dotted(taskText(entry, labels), entry.crew.name);
+    const line = `${taskText(entry, labels)} [${entry.crew.name}]`;
     return arriving ? [arrivalText(arriving, labels), line] : [line];
   });
 };

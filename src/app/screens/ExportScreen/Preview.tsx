@@ -35,12 +35,12 @@ export const Preview = ({ text, header }: Props): ReactElement => {
   );
 };
 
-const INSET = 14;
+const INSET = 12;
 
 const styles = StyleSheet.create({
   paper: { marginHorizontal: GUTTER },
   top: { height: INSET, marginTop: 16, borderTopLeftRadius: RADIUS.control, borderTopRightRadius: RADIUS.control },
-  row: { minHeight: TYPE_SIZES.body.lineHeight, paddingHorizontal: 16, paddingVertical: 2 },
+  row: { minHeight: TYPE_SIZES.body.lineHeight, paddingHorizontal: 16, paddingVertical: 3 },
   bottom: {
     height: INSET,
     marginBottom: 16,
