@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { LICENCES_FILE, collectLicences } from './licences/collect.mjs';
+
 const root = path.resolve(import.meta.dirname, '..');
 const NOT_FOR_PHONES = ['dev', 'test', 'e2e', 'bench'];
 
@@ -41,3 +43,9 @@ for (const bundle of ['dist/android/index.android.bundle', 'dist/ios/main.jsbund
   checkSources(bundle);
   compile(bundle);
 }
+
+assert(
+  JSON.stringify(JSON.parse(readFileSync(LICENCES_FILE, 'utf8'))) === JSON.stringify(collectLicences()),
+  'The Licences page does not match the bundles: run node scripts/licences/write.mjs',
+);
+console.log('The Licences page lists every package in the bundles');

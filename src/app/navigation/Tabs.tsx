@@ -9,6 +9,7 @@ import { useTheme } from '../contexts/theme';
 import { toNavigationTheme } from '../styles/libraryThemes';
 import { TYPE_SIZES } from '../styles/type';
 import { EventsStack } from './EventsStack';
+import { SettingsStack } from './SettingsStack';
 
 const Tab = createBottomTabNavigator<{ Events: undefined; Settings: undefined }>();
 
@@ -37,6 +38,7 @@ export const Tabs = (): ReactElement => {
         }}
       >
         <Tab.Screen name="Events" component={EventsStack} options={tabOptions('Events', 'events')} />
+        <Tab.Screen name="Settings" component={SettingsStack} options={tabOptions('Settings', 'settings')} />
       </Tab.Navigator>
     </NavigationContainer>
   );

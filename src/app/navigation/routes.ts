@@ -20,3 +20,13 @@ export type EventsRoutes = PlanRoutes & { EventList: undefined; NewEvent: undefi
 export type EventsScreenProps<Name extends keyof EventsRoutes> = NativeStackScreenProps<EventsRoutes, Name>;
 
 export type PlanScreenProps<Name extends keyof PlanRoutes> = EventsScreenProps<Name> & { scheduled: ScheduledPlan };
+
+export type SettingsRoutes = {
+  SettingsHome: undefined;
+  Method: undefined;
+  Privacy: undefined;
+  LicenceList: undefined;
+  Licence: { name: string };
+};
+
+export type SettingsScreenProps<Name extends keyof SettingsRoutes> = NativeStackScreenProps<SettingsRoutes, Name>;
