@@ -1,14 +1,7 @@
 import type { SqlDriver } from '../../src/clients/sqlDriver';
 import { createOpSqliteDriver } from '../../src/infrastructures/createOpSqliteDriver';
 import { useDevState } from '../devState';
-
-/** Only one tab can have the database's file open, so each tab holds this lock until it closes. */
-const waitForOtherTabs = async (): Promise<void> => {
-  const slow = setTimeout(() => useDevState.setState({ waitingForTab: true }), 1000);
-  await new Promise((granted) => navigator.locks.request('backtime-database', () => new Promise(granted)));
-  clearTimeout(slow);
-  useDevState.setState({ waitingForTab: false });
-};
+import { waitForOtherTabs } from './waitForOtherTabs';
 
 const ownTurn = waitForOtherTabs();
 
@@ -18,14 +11,23 @@ const open = async (): Promise<SqlDriver> => {
   await ownTurn;
   const driver = await createOpSqliteDriver('backtime.sqlite');
 
+  // SQLite's file layer for browsers never replays a rollback journal, so a tab that closed during COMMIT would
+  // leave the file corrupt. It does recover a write-ahead log, which it allows only under an exclusive lock.
+  await driver.execute('PRAGMA locking_mode = EXCLUSIVE');
+  await driver.execute('PRAGMA journal_mode = WAL');
+
   return {
-    // Failing at COMMIT leaves the app a whole change to roll back.
     execute: async (sql, params) => {
-      if (sql === 'COMMIT' && useDevState.getState().failNextWrite) {
+      if (sql !== 'COMMIT') return driver.execute(sql, params);
+
+      // Failing at COMMIT leaves the app a whole change to roll back.
+      if (useDevState.getState().failNextWrite) {
         useDevState.setState({ failNextWrite: false });
         throw new Error('This write was told to fail');
       }
-      return driver.execute(sql, params);
+      await driver.execute(sql);
+      // Emptying the log keeps deleted text out of it.
+      return driver.execute('PRAGMA wal_checkpoint(TRUNCATE)');
     },
     close: () => {
       opening = null;
