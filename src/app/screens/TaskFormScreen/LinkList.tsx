@@ -67,7 +67,7 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
     <View style={styles.fields}>
       {children}
       {others.length > 0 && (
-        <View onLayout={scroll.onSearchLayout}>
+        <View testID="link-sides" onLayout={scroll.onSearchLayout}>
           <Segments
             options={[sideOption('after'), sideOption('before')]}
             value={side}
