@@ -59,12 +59,12 @@ it('reports a full disk, after which SQLite has rolled back by itself, and works
 it('shows a reader nothing of a write that is about to fail', async () => {
   const store = await openWithTwoEvents();
   const dangling = { ...gala.dependencies[0], id: 'dangling', successorId: 'gone' };
+  const stored = await store.loadPlan(gala.event.id);
 
-  const [written, read] = await Promise.allSettled([
-    store.savePlan(gala, { ...gala, vendors: [], tasks: [], dependencies: [dangling] }),
-    contentsOf(store),
-  ]);
+  const writing = store.savePlan(gala, { ...gala, vendors: [], tasks: [], dependencies: [dangling] });
+  while (!store.statements.some(({ sql }) => sql.startsWith('DELETE'))) await Promise.race([writing, null]);
+  const reading = store.loadPlan(gala.event.id);
 
-  expect(written.reason.message).toMatch('FOREIGN KEY');
-  expect(read.value).toEqual(asContents([gala, wedding]));
+  await expect(writing).rejects.toThrow('FOREIGN KEY');
+  expect(await reading).toEqual(stored);
 });
