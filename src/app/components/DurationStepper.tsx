@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { durationRule } from '../../entities/rules';
 import { readWholeNumber } from '../../entities/typedText';
 import { useTheme } from '../contexts/theme';
-import { RADIUS } from '../styles/metrics';
+import { RADIUS, TARGET } from '../styles/metrics';
 import { FONTS, TYPE_SIZES } from '../styles/type';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -68,7 +68,13 @@ const styles = StyleSheet.create({
   step: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
   disabled: { opacity: 0.4 },
   entry: { flex: 2, marginHorizontal: 2 },
-  number: { flex: 3, textAlign: 'right', fontFamily: FONTS.bold, fontSize: TYPE_SIZES.display.fontSize },
+  number: {
+    flex: 3,
+    minWidth: TARGET,
+    textAlign: 'right',
+    fontFamily: FONTS.bold,
+    fontSize: TYPE_SIZES.display.fontSize,
+  },
   longNumber: { fontSize: TYPE_SIZES.title.fontSize },
   unit: { flexGrow: 0.6, marginLeft: -4, marginTop: 5 },
 });

@@ -9,6 +9,8 @@ import { Text } from './Text';
 
 type Props = {
   title: string;
+  /** For a title that the planner typed, which may be long. */
+  titleLines?: number;
   /** A tab's first screen has none, and gets the large title. */
   onBack?: () => void;
   /** Controls at the end of the title bar. */
@@ -16,7 +18,7 @@ type Props = {
   children?: ReactNode;
 };
 
-export const Screen = ({ title, onBack, actions, children }: Props): ReactElement => {
+export const Screen = ({ title, titleLines, onBack, actions, children }: Props): ReactElement => {
   const { ground } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
 
@@ -31,7 +33,7 @@ export const Screen = ({ title, onBack, actions, children }: Props): ReactElemen
           role="heading"
           size={onBack ? 'title' : 'display'}
           weight={onBack ? 'semibold' : 'bold'}
-          numberOfLines={1}
+          numberOfLines={titleLines}
           style={styles.title}
         >
           {title}

@@ -61,6 +61,7 @@ export const EventDetailScreen = withPlan<'EventDetail'>(({ navigation, schedule
   return (
     <Screen
       title={name}
+      titleLines={1}
       onBack={navigation.goBack}
       actions={
         <IconButton icon="edit" label="Edit event" onPress={() => navigation.navigate('EditEvent', { eventId })} />
