@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   chooser: { flexGrow: 1, flexShrink: 1 },
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 8, minHeight: TARGET },
   value: { flexGrow: 1, flexShrink: 1 },
-  trailing: { flexGrow: 0 },
+  trailing: { flexGrow: 0, minWidth: 0 },
   // Android's screen reader skips a view whose opacity is 0.
   overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 },
 });

@@ -38,7 +38,7 @@ export const Options = ({ plan: { event, vendors }, choices, onChange }: Props):
       </Row>
       {choices.vendorId === null && (
         <Row style={[styles.row, styles.grouping]}>
-          <Text>Group by</Text>
+          <Text style={styles.label}>Group by</Text>
           <View style={styles.segments}>
             <Segments
               value={choices.groupBy}
@@ -63,6 +63,7 @@ export const Options = ({ plan: { event, vendors }, choices, onChange }: Props):
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 4 },
-  grouping: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 4 },
-  segments: { minWidth: 184, maxWidth: '100%' },
+  grouping: { flexWrap: 'wrap', rowGap: 4 },
+  label: { flexGrow: 1 },
+  segments: { flexGrow: 1, minWidth: 160, maxWidth: '100%' },
 });

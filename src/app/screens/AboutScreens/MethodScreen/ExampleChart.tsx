@@ -29,7 +29,7 @@ export const ExampleChart = ({ scheduled, labels }: Props): ReactElement => {
         <Text size="small" weight="semibold" tone="muted">
           Setup {labels.time(setupStart)}
         </Text>
-        <Text size="small" weight="semibold" tone="accent">
+        <Text size="small" weight="semibold" tone="accent" style={styles.end}>
           {scheduled.plan.event.name} {labels.time(eventStart)}
         </Text>
       </View>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
+  end: { marginLeft: 'auto' },
   plot: { gap: 10, paddingVertical: 4, borderRightWidth: 2 },
   caption: { paddingRight: 8, paddingBottom: 4 },
   name: { flexShrink: 1 },
