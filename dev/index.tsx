@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { InteractionManager } from 'react-native';
 
 import { Page } from './Page';
 import './page.css';
@@ -6,5 +7,8 @@ import { workbench } from './workbench';
 
 // Browser tests and benchmarks use the same controls as the panel.
 Object.assign(window, { workbench });
+
+// Without a deadline, a list waits for an idle callback to add rows, and Chromium can withhold those after a scroll.
+InteractionManager.setDeadline(16);
 
 createRoot(document.getElementById('root')!).render(<Page />);

@@ -52,8 +52,7 @@ test('"Arrive earlier" says when no duration helps, or the event is full', async
   const everyHundredMinutes = Array.from({ length: 15 }, (_, index) => alone(`Crew ${index}`, 40 + 100 * index));
   await app.start({ ...GALA, clashWindowMin: 120, tasks: everyHundredMinutes });
   await app.tap('Vendors, 14 clashes');
-  await app.all('arrival-row').first().hover();
-  await page.mouse.wheel(0, 2000);
+  await app.scrollTo(app.button('Arrive earlier: Crew 0'));
   await app.tap('Arrive earlier: Crew 0');
   await expect(page.getByRole('alert')).toContainText('No unloading time up to 1,440 min clears this clash');
 

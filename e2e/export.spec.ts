@@ -55,6 +55,7 @@ test('300 tasks are all copied, though the preview lays out only the first lines
   expect(new Set((await copy(app, page)).match(/stand \d+/g)).size).toBe(300);
   await expect(app.text(/^Setup starts /)).toBeVisible();
   await expect(app.text(/^As of/)).toHaveCount(0);
+  await app.scrollTo(app.text(/^As of/));
 });
 
 test('Timeline and Export wait for the first task', async ({ app }) => {

@@ -147,3 +147,25 @@ test('the 301st task and the 101st vendor get a message', async ({ app }) => {
   await app.tap('Save and add next');
   await expect(app.text('An event can have up to 300 tasks')).toBeVisible();
 });
+
+test('the last of 299 options is reached by scrolling and by search', async ({ app, page }) => {
+  const tasks = Array.from({ length: 300 }, (_, index) => ({
+    name: `Stand ${index}`,
+    vendor: null,
+    durationMin: 30,
+    after: [],
+  }));
+  await app.start({ ...GALA, tasks });
+  await app.editTask('Stand 0');
+
+  await app.field('Search tasks').fill('150');
+  await app.option('Stand 150').click();
+  await app.tap('Clear search');
+  await app.scrollTo(app.option('Stand 1'));
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
+  await app.option('Stand 1').click();
+  await app.tap('Save');
+
+  await expect(app.all('task-row').first()).toContainText('17:0017:30Stand 1');
+  expect((await app.storedPlans())[0].dependencies).toHaveLength(2);
+});

@@ -57,6 +57,15 @@ export const drive = (page) => {
       await app.button(name).evaluate((button) => [button.click(), button.click()]);
     },
 
+    /** Scrolls the list in the middle of the screen until this is in view. */
+    scrollTo: async (locator) => {
+      await phone.hover();
+      await expect(async () => {
+        await page.mouse.wheel(0, 1500);
+        await expect(locator).toBeInViewport({ timeout: 50 });
+      }).toPass({ intervals: [0] });
+    },
+
     /** Waits until a screen reader would read these rows so. */
     expectRows: (testId, spoken) =>
       expect.poll(() => app.all(testId).evaluateAll((rows) => rows.map((row) => row.ariaLabel))).toEqual(spoken),

@@ -15,7 +15,7 @@ export const press = async (name) => {
 };
 
 /** Starts the whole app at NOW on Jest's clock, with these plans in real SQLite and fakes for the rest of the phone. */
-export const renderApp = async (plans = [], { uses24HourClock = true } = {}) => {
+export const renderApp = async (plans = [], { uses24HourClock = true, ...clients } = {}) => {
   const database = await openSqlite();
   const store = await createSqlEventStore(database);
   for (const plan of plans) await store.savePlan(null, plan);
@@ -32,6 +32,7 @@ export const renderApp = async (plans = [], { uses24HourClock = true } = {}) => 
     shareSheet: { share: jest.fn(async () => undefined) },
     locale: { read: () => ({ timeZone: 'America/Chicago', uses24HourClock }) },
     WallTimePicker: ({ children }) => children,
+    ...clients,
   };
 
   jest.useFakeTimers({ now: NOW });
