@@ -1,19 +1,18 @@
 import type { TimeLabels } from '../time/timeLabels';
 import { DAY, MINUTE } from '../time/units';
-import { spanText } from '../time/wallText';
 import { dayNumberAt, placeWall, wallAt } from '../time/wallTime';
 import { clockChangesBetween, offsetAt } from '../time/zoneOffset';
 import { RUN_OUT, instantAt, xOf, type Frame, type Span } from './frame';
 
 /** A grid line. It has no text where that would run into another. */
-export type Tick = { x: number; text: string | null };
+export type Tick = { x: number; text: string | null; textWidth: number };
 
 export type Period = Span & { text: string };
 
 export type Axis = {
   ticks: Tick[];
   days: Period[];
-  /** All on the chart, in view or not. Each lasts as long as the clocks moved, so it covers a repeated hour. */
+  /** All on the chart, in view or not. Each is long enough for its label to stay through a repeated hour. */
   clockChanges: Period[];
   eventText: string;
 };
@@ -57,8 +56,8 @@ export const axisWithin = (frame: Frame, drawn: Span, timeZone: string, labels: 
     const x = xOf(frame, instant);
     const { clock } = labels.read(instant);
     const crowded = instant - (all[index - 1] ?? -Infinity) < step;
-    const fits = x - widthOf(clock) / 2 >= frame.travel.from && x + widthOf(clock) / 2 <= flagStart;
-    return [{ x, text: fits && !crowded ? clock : null }];
+    const textWidth = widthOf(clock);
+    return [{ x, text: crowded || x + textWidth / 2 > flagStart ? null : clock, textWidth }];
   });
 
   const firstDay = dayNumberAt(from, timeZone);
@@ -71,8 +70,8 @@ export const axisWithin = (frame: Frame, drawn: Span, timeZone: string, labels: 
   const clockChanges = clockChangesBetween(instantAt(frame, frame.travel.from), frame.eventStart, timeZone).map(
     ({ at, before, after }): Period => {
       const size = Math.abs(after - before);
-      const text = `After clocks go ${after > before ? 'forward' : 'back'} ${spanText(size / MINUTE)}`;
-      return { from: xOf(frame, at), to: xOf(frame, at + size), text };
+      const text = `Clocks went ${after > before ? 'forward' : 'back'}`;
+      return { from: xOf(frame, at), to: xOf(frame, at + size) + widthOf(text), text };
     },
   );
 

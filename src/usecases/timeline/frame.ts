@@ -5,7 +5,7 @@ export const GRIDS = [15, 30, 60, 120] as const;
 
 export type Grid = (typeof GRIDS)[number];
 
-/** The room before the setup start, and after the event start. */
+/** The least room before the setup start, and the room after the event start. */
 export const LEAD_IN = 12;
 export const RUN_OUT = 28;
 
@@ -41,7 +41,9 @@ export type Frame = Room & {
 export const createFrame = ({ setupStart, eventStart }: Setup, { width, textScale }: Room, grid: Grid): Frame => {
   const cellWidth = Math.max(CELL_WIDTH, Math.ceil(CLOCK_WIDTH * textScale));
   const lastLeft = RUN_OUT - width;
-  const firstLeft = (minutesBetween(eventStart, setupStart) * cellWidth) / grid - LEAD_IN;
+  const setupX = (minutesBetween(eventStart, setupStart) * cellWidth) / grid;
+  // A chart that scrolls anyway starts early enough to show a time over the setup start.
+  const firstLeft = setupX - LEAD_IN >= lastLeft ? lastLeft : setupX - cellWidth / 2;
 
   return {
     width,
@@ -51,7 +53,7 @@ export const createFrame = ({ setupStart, eventStart }: Setup, { width, textScal
     cellWidth,
     minuteWidth: cellWidth / grid,
     rowHeight: ROW_HEIGHT_WITHOUT_LABEL + Math.ceil(LABEL_HEIGHT * textScale),
-    travel: { from: Math.min(firstLeft, lastLeft), to: lastLeft },
+    travel: { from: firstLeft, to: lastLeft },
   };
 };
 

@@ -7,6 +7,8 @@ import { LEAD_IN, RUN_OUT, type Frame, type Grid, type Span } from './frame';
 /** The gap between a label and the edge that it rests against. */
 const LABEL_INSET = 6;
 
+const FADE_DISTANCE = 3;
+
 const clamp = (value: number, from: number, to: number): number => {
   'worklet';
   return Math.max(from, Math.min(value, to));
@@ -45,8 +47,16 @@ export const taskLabelOffset = (barOffset: number, labelWidth: number, room: num
   return clamp(barOffset, LABEL_INSET, LABEL_INSET + room - labelWidth);
 };
 
-/** From the view's left edge: at the start of its period, then held at the edge until the period's end takes it away. */
-export const periodLabelOffset = ({ from, to }: Span, labelWidth: number, left: number): number => {
+/** At the start of its period, then held at the view's left edge. Null once too little of the period is left. */
+export const periodLabelOffset = ({ from, to }: Span, labelWidth: number, left: number): number | null => {
   'worklet';
-  return Math.min(clamp(left + LABEL_INSET, from, to - labelWidth), RUN_OUT - labelWidth) - left;
+  const x = Math.min(Math.max(from, left + LABEL_INSET), RUN_OUT - labelWidth);
+  return x + labelWidth > to ? null : x - left;
+};
+
+/** A time fades before an edge cuts it, since what is left of "12:15" would read as another time. */
+export const tickLabelOpacity = (offset: number, labelWidth: number, viewWidth: number): number => {
+  'worklet';
+  const clearance = Math.min(offset, viewWidth - offset) - labelWidth / 2;
+  return clamp(1 + clearance / FADE_DISTANCE, 0, 1);
 };

@@ -39,6 +39,13 @@ export const useDurationEntry = (task: Task | undefined): DurationEntry => {
     setShown(draft);
   }, []);
 
+  // The question takes the focus from the field, which must not store the very text that it offers to discard.
+  const asking = useRef(false);
+  const ask = useCallback((next: DurationEntry['question']) => {
+    asking.current = next !== null;
+    setQuestion(next);
+  }, []);
+
   const write = useCallback(
     async ({ id, eventId }: Task, next: (durationMin: number) => number) => {
       const failure = await change(eventId, changeDuration(id, next), { runKey: id });
@@ -52,6 +59,7 @@ export const useDurationEntry = (task: Task | undefined): DurationEntry => {
     const draft = latest.current;
     if (!draft) return true;
     if (draft.saving) return draft.saving;
+    if (asking.current) return false;
 
     const typed = typedDurationRule.safeParse(draft.text);
     if (!typed.success) {
@@ -81,9 +89,9 @@ export const useDurationEntry = (task: Task | undefined): DurationEntry => {
         goOn();
       };
       if (!latest.current || (await settle())) finish();
-      else setQuestion({ onDiscard: finish, onClose: () => setQuestion(null) });
+      else ask({ onDiscard: finish, onClose: () => ask(null) });
     },
-    [keep, settle],
+    [keep, settle, ask],
   );
 
   const type = (text: string) => task && keep({ task, text });

@@ -27,6 +27,7 @@ type Props = {
 export const TaskRow = memo((props: Props): ReactElement => {
   const { taskId, name, crewName, spoken, selected, top, height, barStart, room, left, onSelect } = props;
   const { ground, accent, accentTint } = useTheme();
+  const nameIsLonger = name.length >= crewName.length;
   const width = useSharedValue(0);
   const place = useAnimatedStyle(() => ({
     opacity: width.value > 0 ? 1 : 0,
@@ -54,7 +55,7 @@ export const TaskRow = memo((props: Props): ReactElement => {
               weight="semibold"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              style={styles.name}
+              style={nameIsLonger ? styles.longer : [styles.shorter, { maxWidth: room * 0.6 }]}
             >
               {name}
             </Text>
@@ -63,7 +64,7 @@ export const TaskRow = memo((props: Props): ReactElement => {
               tone="muted"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              style={{ maxWidth: room * 0.4 }}
+              style={nameIsLonger ? [styles.shorter, { maxWidth: room * 0.4 }] : styles.longer}
             >
               {`· ${crewName}`}
             </Text>
@@ -85,6 +86,7 @@ const styles = StyleSheet.create({
     paddingBottom: BAR.below + BAR.height + 2,
   },
   label: { flexDirection: 'row', gap: 4, paddingHorizontal: 3 },
-  name: { flexShrink: 1 },
+  longer: { flexShrink: 1 },
+  shorter: { flexShrink: 0 },
   pressed: { opacity: 0.12, pointerEvents: 'none' },
 });

@@ -9,13 +9,13 @@ import { Text } from '../../../../components/Text';
 
 type Props = Period & { left: DerivedValue<number> };
 
-/** Names a day or a clock change, for as long as any of it is in view. */
+/** Names a day or a clock change. */
 export const PeriodLabel = memo(({ from, to, text, left }: Props): ReactElement => {
   const width = useSharedValue(0);
-  const place = useAnimatedStyle(() => ({
-    opacity: width.value > 0 ? 1 : 0,
-    transform: [{ translateX: periodLabelOffset({ from, to }, width.value, left.value) }],
-  }));
+  const place = useAnimatedStyle(() => {
+    const offset = periodLabelOffset({ from, to }, width.value, left.value);
+    return { opacity: width.value > 0 && offset !== null ? 1 : 0, transform: [{ translateX: offset ?? 0 }] };
+  });
 
   return (
     <Animated.View

@@ -33,7 +33,10 @@ export const TimeAxis = memo(({ axis, frame, middle, left }: Props): ReactElemen
       <View style={{ height: lineHeight + 2 * FLAG.rim }}>
         <Sliding frame={frame} middle={middle}>
           {axis.ticks.map(
-            ({ x, text }) => text !== null && <TickLabel key={x} x={x} width={frame.cellWidth} text={text} />,
+            (tick) =>
+              tick.text !== null && (
+                <TickLabel key={tick.x} {...tick} cellWidth={frame.cellWidth} viewWidth={frame.width} left={left} />
+              ),
           )}
           <View style={[styles.flagRoom, { left: FLAG.end - frame.width, width: frame.width }]}>
             <View testID="timeline-event" style={[styles.flag, { backgroundColor: accent, borderRadius: lineHeight }]}>
