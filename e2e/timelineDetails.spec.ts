@@ -28,7 +28,8 @@ test('the panel gives a task’s times, float and links, and the chart marks the
   await openOn(app, WEDDING, 'Load in band');
   await expect(app.text('Band · 15:25–16:10 · 15 min float')).toBeVisible();
   await expect(app.text('Earliest possible start 15:10')).toBeVisible();
-  await expect(app.text('After Lay dance floor · Before Sound check')).toBeVisible();
+  await expect(app.text('After Lay dance floor')).toBeVisible();
+  await expect(app.text('Before Sound check')).toBeVisible();
   await expect(app.all('timeline-link')).toHaveCount(2);
 
   await app.tap('Close details');

@@ -11,11 +11,12 @@ export const detailLines = (
 ): string[] => {
   const { times, crew } = rows[row]!;
   const linked = (word: string, others: number[]) =>
-    others.length > 0 && `${word} ${firstTwo(others, (other) => rows[other]!.task.name)}`;
+    others.length === 0 ? '' : `${word} ${firstTwo(others, (other) => rows[other]!.task.name)}`;
 
   return [
     dotted(crew.name, labels.range(times.ls, times.lf), leewayText(times)),
     times.critical ? 'Any delay delays the event' : `Earliest possible start ${labels.time(times.es)}`,
-    dotted(linked('After', predecessors), linked('Before', successors)),
+    linked('After', predecessors),
+    linked('Before', successors),
   ].filter(Boolean);
 };

@@ -20,7 +20,7 @@ test('a held order stands until a task is added or removed', () => {
 
 test.each([
   ['Lighting', ['AV · 17:30–18:00 · 105 min float', 'Earliest possible start 15:45']],
-  ['Linens', ['Rentals · 16:45–17:15 · Critical', 'Any delay delays the event', 'After Tables · Before Centerpieces']],
+  ['Linens', ['Rentals · 16:45–17:15 · Critical', 'Any delay delays the event', 'After Tables', 'Before Centerpieces']],
 ])('the details of %s', (name, lines) => {
   const scheduled = scheduledOf('Gala with lighting');
   const rows = timelineRows(scheduled);

@@ -26,6 +26,6 @@ export const ChartRoom = ({ onWidth, onTextScale, children }: Props): ReactEleme
 );
 
 const styles = StyleSheet.create({
-  room: { flex: 1, minHeight: '26%' },
+  room: { flex: 1, minHeight: '29%' },
   sample: { position: 'absolute', opacity: 0 },
 });

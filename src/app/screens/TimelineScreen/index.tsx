@@ -47,6 +47,12 @@ export const TimelineScreen = withPlan<'Timeline'>(({ navigation, scheduled }) =
       }),
     [leave, select],
   );
+  const close = useCallback(() => turnTo(null), [turnTo]);
+  const selectedId = selected?.task.id;
+  const edit = useCallback(
+    () => leave(() => navigation.navigate('TaskForm', { eventId, taskId: selectedId })),
+    [leave, navigation, eventId, selectedId],
+  );
 
   return (
     <Screen
@@ -74,8 +80,8 @@ export const TimelineScreen = withPlan<'Timeline'>(({ navigation, scheduled }) =
             entry={selected}
             lines={detailLines(rows, focus, labels)}
             duration={duration}
-            onEdit={() => leave(() => navigation.navigate('TaskForm', { eventId, taskId: selected.task.id }))}
-            onClose={() => turnTo(null)}
+            onEdit={edit}
+            onClose={close}
           />
         ) : (
           <ChartKey />

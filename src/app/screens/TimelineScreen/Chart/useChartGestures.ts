@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import {
   useCompetingGestures,
   useNativeGesture,
@@ -6,6 +6,8 @@ import {
   usePinchGesture,
   type ComposedGesture,
   type NativeGesture,
+  type PanGestureConfig,
+  type PinchGestureConfig,
 } from 'react-native-gesture-handler';
 import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 
@@ -36,49 +38,58 @@ export const useChartGestures = (
   const downRows = useNativeGesture();
   const restsAt = useSharedValue(0);
 
-  const drag = usePanGesture({
-    maxPointers: 1,
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-2 * SLOP, 2 * SLOP],
-    enableTrackpadTwoFingerGesture: true,
-    onBegin: () => {
-      'worklet';
-      cancelAnimation(middle);
-    },
-    onUpdate: ({ changeX }) => {
-      'worklet';
-      middle.value = middleFor(frame, leftFor(frame, middle.value) - changeX);
-    },
-    onDeactivate: ({ translationX, velocityX, canceled }) => {
-      'worklet';
-      if (canceled || translationX === 0) return;
-      restsAt.value = Date.now() + coastTime(velocityX);
-      middle.value = withDecay({
-        velocity: -velocityX,
-        velocityFactor: 1 / frame.minuteWidth,
-        clamp: [middleFor(frame, frame.travel.from), middleFor(frame, frame.travel.to)],
-      });
-    },
-  });
+  // A new config is sent to the native handler, so each is kept for as long as the frame is.
+  const dragConfig = useMemo<PanGestureConfig>(
+    () => ({
+      maxPointers: 1,
+      activeOffsetX: [-SLOP, SLOP],
+      failOffsetY: [-2 * SLOP, 2 * SLOP],
+      enableTrackpadTwoFingerGesture: true,
+      onBegin: () => {
+        'worklet';
+        cancelAnimation(middle);
+      },
+      onUpdate: ({ changeX }) => {
+        'worklet';
+        middle.value = middleFor(frame, leftFor(frame, middle.value) - changeX);
+      },
+      onDeactivate: ({ translationX, velocityX, canceled }) => {
+        'worklet';
+        if (canceled || translationX === 0) return;
+        restsAt.value = Date.now() + coastTime(velocityX);
+        middle.value = withDecay({
+          velocity: -velocityX,
+          velocityFactor: 1 / frame.minuteWidth,
+          clamp: [middleFor(frame, frame.travel.from), middleFor(frame, frame.travel.to)],
+        });
+      },
+    }),
+    [frame, middle, restsAt],
+  );
+  const drag = usePanGesture(dragConfig);
 
   const pinched = useRef({ from: frame.grid, to: frame.grid, instant: frame.eventStart });
-  const pinch = usePinchGesture({
-    runOnJS: true,
-    // Otherwise the scroll view can cancel the pinch on Android.
-    simultaneousWith: downRows,
-    onActivate: ({ focalX }) => {
-      const instant = instantAt(frame, leftFor(frame, middle.value) + focalX);
-      pinched.current = { from: frame.grid, to: frame.grid, instant };
-    },
-    onUpdate: ({ scale, focalX }) => {
-      const { from, to, instant } = pinched.current;
-      const grid = finerGrid(from, Math.round(Math.log2(scale)));
-      if (grid === to) return;
-      pinched.current = { from, to: grid, instant };
-      jumpTo(middleHolding(frame, grid, instant, focalX));
-      onZoom(grid);
-    },
-  });
+  const pinchConfig = useMemo<PinchGestureConfig>(
+    () => ({
+      runOnJS: true,
+      // Otherwise the scroll view can cancel the pinch on Android.
+      simultaneousWith: downRows,
+      onActivate: ({ focalX }) => {
+        const instant = instantAt(frame, leftFor(frame, middle.value) + focalX);
+        pinched.current = { from: frame.grid, to: frame.grid, instant };
+      },
+      onUpdate: ({ scale, focalX }) => {
+        const { from, to, instant } = pinched.current;
+        const grid = finerGrid(from, Math.round(Math.log2(scale)));
+        if (grid === to) return;
+        pinched.current = { from, to: grid, instant };
+        jumpTo(middleHolding(frame, grid, instant, focalX));
+        onZoom(grid);
+      },
+    }),
+    [frame, middle, downRows, jumpTo, onZoom],
+  );
+  const pinch = usePinchGesture(pinchConfig);
 
   return {
     acrossTime: useCompetingGestures(pinch, drag),
