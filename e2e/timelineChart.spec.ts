@@ -79,10 +79,10 @@ test('the buttons zoom from 2 hours to 15 minutes, about the moment in the middl
 
 test('a two-finger pinch changes the grid, about the moment under the fingers', async ({ app, page }) => {
   await open(app, WEDDING);
-  const x = await tickX(app, '14:00');
+  const x = await tickX(app, '15:00');
   await pinch(page, x, 30, 360);
   await expectGrid(app, '15 min');
-  await expectTickAt(app, '14:00', x);
+  await expectTickAt(app, '15:00', x);
 
   await pinch(page, x, 300, 125);
   await expectGrid(app, '30 min');
