@@ -11,7 +11,6 @@ export type ComputedTask = {
   critical: boolean;
 };
 
-/** `clashWith` lists the nearest arrival first. */
 export type ComputedVendor = { vendorId: string; arrival: number | null; clashWith: string[] };
 
 /** `tasks` and `vendors` stand in the plan's order, index for index. */

@@ -12,14 +12,15 @@ export const workloadNote = ({ tasks }: VendorEntry, labels: TimeLabels): string
     : `${count}, done by ${labels.time(Math.max(...tasks.map(({ times }) => times.lf)))}`;
 };
 
-/** "Clashes with Bar, 5 min". */
+/** "Clashes with Bar, 5 min". The nearest arrivals are the ones named. */
 export const clashNote = ({ arrival, clashWith }: VendorEntry, everyone: VendorEntry[]): string | null => {
-  const describe = (id: string): string => {
-    const other = everyone.find(({ vendor }) => vendor.id === id)!;
-    const gapMin = Math.abs(minutesBetween(arrival!, other.arrival!));
-    return `${other.vendor.name}, ${gapMin === 0 ? 'same time' : `${gapMin} min`}`;
-  };
-  return clashWith.length === 0 ? null : `Clashes with ${firstTwo(clashWith, describe, '; ')}`;
+  if (clashWith.length === 0) return null;
+  const others = everyone
+    .filter(({ vendor }) => clashWith.includes(vendor.id))
+    .map((other) => ({ name: other.vendor.name, gapMin: Math.abs(minutesBetween(arrival!, other.arrival!)) }))
+    .sort((a, b) => a.gapMin - b.gapMin);
+
+  return `Clashes with ${firstTwo(others, ({ name, gapMin }) => `${name}, ${gapMin ? `${gapMin} min` : 'same time'}`, '; ')}`;
 };
 
 /** "2 tasks at once from 16:00". */

@@ -4,7 +4,7 @@ import { nameKey } from '../entities/typedText';
 import { isClash } from './computeArrivals';
 import { REFUSALS, refuseAnotherTask, type Refusal } from './edits/edit';
 import { draftOf, type TaskDraft } from './edits/saveTask';
-import { MINUTE } from './time/units';
+import { MINUTE, minutesBetween } from './time/units';
 
 const UNLOADING = 'Arrive and unload';
 const STEP_MIN = 5;
@@ -43,7 +43,7 @@ export const arriveEarlier = ({ plan, schedule }: ScheduledPlan, vendorId: strin
 
   for (let earlierMin = STEP_MIN; draft.durationMin + earlierMin <= LIMITS.durationMin.max; earlierMin += STEP_MIN) {
     const tried = arrival - earlierMin * MINUTE;
-    if (!others.some((other) => isClash(other - tried, plan.event.clashWindowMin))) {
+    if (!others.some((other) => isClash(minutesBetween(tried, other), plan.event.clashWindowMin))) {
       return { ...draft, durationMin: draft.durationMin + earlierMin };
     }
   }

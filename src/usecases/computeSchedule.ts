@@ -1,54 +1,60 @@
 import type { Plan } from '../entities/plan';
 import type { ComputedTask, Schedule, ScheduledPlan } from '../entities/schedule';
 import { computeArrivals } from './computeArrivals';
-import { NO_LINK, buildNetwork, topologicalOrder } from './taskNetwork';
+import { buildNetwork, filled } from './taskNetwork';
 import { MINUTE } from './time/units';
 import { placeTarget } from './time/wallTime';
 
 /** Works in whole minutes and in time proportional to tasks plus links. Throws if the links form a loop. */
 export const computeSchedule = (plan: Plan): Schedule => {
-  const network = buildNetwork(plan, 'successors');
-  const { firstLink, nextLink, target } = network;
-  const order = topologicalOrder(network);
-  const count = order.length;
+  const { firstLink, nextLink, target, incoming: unplacedSuccessors } = buildNetwork(plan, 'predecessors');
+  const count = plan.tasks.length;
 
-  // Backward pass: each task's latest start, in minutes before the event.
-  const leadMin = new Int32Array(count);
+  // Backward pass, in minutes before the event. A task joins `order` once all its successors are placed.
+  // Until then its lead is that of its latest finish, and afterwards that of its latest start.
+  const leadMin = filled(count, 0);
+  const order = new Array<number>(count);
+  let placed = 0;
   let spanMin = 0;
+  for (let task = 0; task < count; task++) if (unplacedSuccessors[task] === 0) order[placed++] = task;
+
+  for (let position = 0; position < placed; position++) {
+    const task = order[position]!;
+    const lead = (leadMin[task]! += plan.tasks[task]!.durationMin);
+    if (lead > spanMin) spanMin = lead;
+    for (let link = firstLink[task]!; link >= 0; link = nextLink[link]!) {
+      const predecessor = target[link]!;
+      if (lead > leadMin[predecessor]!) leadMin[predecessor] = lead;
+      if (--unplacedSuccessors[predecessor]! === 0) order[placed++] = predecessor;
+    }
+  }
+  if (placed < count) throw new Error('The links form a loop');
+
+  // Forward pass, in minutes after the setup start.
+  const eventStart = placeTarget(plan.event.targetStart);
+  const earliestFinishMin = filled(count, 0);
+  const tasks = new Array<ComputedTask>(count);
+
   for (let position = count - 1; position >= 0; position--) {
     const task = order[position]!;
-    let lead = 0;
-    for (let link = firstLink[task]!; link !== NO_LINK; link = nextLink[link]!) {
-      const successorLead = leadMin[target[link]!]!;
-      if (successorLead > lead) lead = successorLead;
+    let waitMin = 0;
+    for (let link = firstLink[task]!; link >= 0; link = nextLink[link]!) {
+      const finish = earliestFinishMin[target[link]!]!;
+      if (finish > waitMin) waitMin = finish;
     }
-    lead += plan.tasks[task]!.durationMin;
-    leadMin[task] = lead;
-    if (lead > spanMin) spanMin = lead;
-  }
+    const { id, durationMin } = plan.tasks[task]!;
+    earliestFinishMin[task] = waitMin + durationMin;
 
-  // Forward pass: each task's earliest start, in minutes after the setup start.
-  const waitMin = new Int32Array(count);
-  for (let position = 0; position < count; position++) {
-    const task = order[position]!;
-    const finish = waitMin[task]! + plan.tasks[task]!.durationMin;
-    for (let link = firstLink[task]!; link !== NO_LINK; link = nextLink[link]!) {
-      const successor = target[link]!;
-      if (finish > waitMin[successor]!) waitMin[successor] = finish;
-    }
-  }
-
-  const eventStart = placeTarget(plan.event.targetStart);
-  const setupStart = eventStart - spanMin * MINUTE;
-  const tasks = plan.tasks.map(({ id, durationMin }, task): ComputedTask => {
-    const floatMin = spanMin - leadMin[task]! - waitMin[task]!;
-    const ls = eventStart - leadMin[task]! * MINUTE;
+    const lead = leadMin[task]!;
+    const floatMin = spanMin - lead - waitMin;
+    const ls = eventStart - lead * MINUTE;
     const es = ls - floatMin * MINUTE;
     const duration = durationMin * MINUTE;
-    return { taskId: id, ls, lf: ls + duration, es, ef: es + duration, floatMin, critical: floatMin === 0 };
-  });
+    tasks[task] = { taskId: id, ls, lf: ls + duration, es, ef: es + duration, floatMin, critical: floatMin === 0 };
+  }
 
-  return { eventStart, setupStart: count === 0 ? null : setupStart, tasks, vendors: computeArrivals(plan, tasks) };
+  const setupStart = count === 0 ? null : eventStart - spanMin * MINUTE;
+  return { eventStart, setupStart, tasks, vendors: computeArrivals(plan, leadMin, eventStart) };
 };
 
 export const withSchedule = (plan: Plan): ScheduledPlan => ({ plan, schedule: computeSchedule(plan) });

@@ -1,5 +1,5 @@
 import type { Plan } from '../entities/plan';
-import { NO_LINK, buildNetwork, type Direction } from './taskNetwork';
+import { buildNetwork, type Direction } from './taskNetwork';
 
 /** The links that a task is about to have. Its id is null until it is first saved. */
 export type TaskLinks = { id: string | null; predecessorIds: string[]; successorIds: string[] };
@@ -18,7 +18,7 @@ const reachableFrom = (plan: Plan, startIds: string[], toward: Direction, taskId
     const { id } = plan.tasks[task]!;
     if (id === taskId) continue;
     reached.add(id);
-    for (let link = firstLink[task]!; link !== NO_LINK; link = nextLink[link]!) {
+    for (let link = firstLink[task]!; link >= 0; link = nextLink[link]!) {
       const next = target[link]!;
       if (!seen[next]) pending.push(next);
       seen[next] = 1;

@@ -1,19 +1,21 @@
 import type { Plan } from '../entities/plan';
 
-export const NO_LINK = -1;
-
 /**
- * A plan's links by task index, as one linked list a task: task `t` has link `firstLink[t]`,
- * then `nextLink[link]` until NO_LINK, and each link leads to task `target[link]`.
+ * A plan's links by task index, as one linked list a task: task `t` has link `firstLink[t]`, then `nextLink[link]`
+ * until that is -1. Each link leads to task `target[link]`, and `incoming[t]` counts those that lead to `t`.
  */
 export type TaskNetwork = {
   indexOf: Map<string, number>;
-  firstLink: Int32Array;
-  nextLink: Int32Array;
-  target: Int32Array;
+  firstLink: number[];
+  nextLink: number[];
+  target: number[];
+  incoming: number[];
 };
 
 export type Direction = 'successors' | 'predecessors';
+
+/** At an event's size, typed arrays take longer to allocate than they save. */
+export const filled = (length: number, value: number): number[] => new Array<number>(length).fill(value);
 
 export const indexById = (records: { id: string }[]): Map<string, number> => {
   const indexOf = new Map<string, number>();
@@ -22,41 +24,24 @@ export const indexById = (records: { id: string }[]): Map<string, number> => {
 };
 
 export const buildNetwork = ({ tasks, dependencies }: Plan, toward: Direction): TaskNetwork => {
+  const linkCount = dependencies.length;
   const indexOf = indexById(tasks);
-  const firstLink = new Int32Array(tasks.length).fill(NO_LINK);
-  const nextLink = new Int32Array(dependencies.length);
-  const target = new Int32Array(dependencies.length);
+  const firstLink = filled(tasks.length, -1);
+  const incoming = filled(tasks.length, 0);
+  const nextLink = new Array<number>(linkCount);
+  const target = new Array<number>(linkCount);
   const forward = toward === 'successors';
 
-  for (let link = 0; link < dependencies.length; link++) {
+  for (let link = 0; link < linkCount; link++) {
     const { predecessorId, successorId } = dependencies[link]!;
     const from = indexOf.get(forward ? predecessorId : successorId);
     const to = indexOf.get(forward ? successorId : predecessorId);
     if (from === undefined || to === undefined) throw new Error('A link names a task that is not in the plan');
 
     target[link] = to;
+    incoming[to]!++;
     nextLink[link] = firstLink[from]!;
     firstLink[from] = link;
   }
-  return { indexOf, firstLink, nextLink, target };
-};
-
-/** Task indexes, each before all those that it links to. */
-export const topologicalOrder = ({ firstLink, nextLink, target }: TaskNetwork): Int32Array => {
-  const count = firstLink.length;
-  const waitingOn = new Int32Array(count);
-  for (let link = 0; link < target.length; link++) waitingOn[target[link]!]!++;
-
-  const order = new Int32Array(count);
-  let placed = 0;
-  for (let task = 0; task < count; task++) if (waitingOn[task] === 0) order[placed++] = task;
-
-  for (let position = 0; position < placed; position++) {
-    for (let link = firstLink[order[position]!]!; link !== NO_LINK; link = nextLink[link]!) {
-      const next = target[link]!;
-      if (--waitingOn[next]! === 0) order[placed++] = next;
-    }
-  }
-  if (placed < count) throw new Error('The links form a loop');
-  return order;
+  return { indexOf, firstLink, nextLink, target, incoming };
 };
