@@ -52,6 +52,12 @@ body {
   text-align: center;
 }
 
+/* A covered screen keeps its layout, as on a phone. Its lists would otherwise measure 0 and draw every row. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* An input's underline shows its focus, as on a phone. */
 .phone :is(input, textarea) {
   outline: none;

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { ScheduledPlan } from '../../../entities/schedule';
 import { createLinkSearch } from '../../../usecases/linkOptions';
@@ -14,8 +15,8 @@ import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { TextBox } from '../../components/TextBox';
 import { GUTTER } from '../../styles/metrics';
+import { LinkOption } from './LinkOption';
 import type { TaskControl } from './taskFormSchema';
-import { TickRow } from './TickRow';
 import { useSearchScroll } from './useSearchScroll';
 
 type Side = 'after' | 'before';
@@ -93,20 +94,18 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
     </View>
   );
 
-  const renderOption = ({ item: { task, crew } }: { item: TaskEntry }) => {
-    const ticked = tickedIds.includes(task.id);
-    const loops = !ticked && looping.has(task.id);
-    return (
-      <TickRow
-        text={task.name}
-        note={loops ? 'would create a loop' : crew.name}
-        ticked={ticked}
-        disabled={loops}
-        onPress={() => onChange(ticked ? tickedIds.filter((id) => id !== task.id) : [...tickedIds, task.id])}
-        style={styles.option}
-      />
-    );
-  };
+  const toggle = useLatestCallback((id: string) =>
+    onChange(tickedIds.includes(id) ? tickedIds.filter((other) => other !== id) : [...tickedIds, id]),
+  );
+
+  const renderOption = ({ item }: { item: TaskEntry }) => (
+    <LinkOption
+      entry={item}
+      ticked={tickedIds.includes(item.task.id)}
+      loops={looping.has(item.task.id)}
+      onToggle={toggle}
+    />
+  );
 
   return (
     <List
@@ -126,6 +125,5 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
 
 const styles = StyleSheet.create({
   fields: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 8 },
-  option: { paddingHorizontal: GUTTER },
   empty: { paddingHorizontal: GUTTER, paddingVertical: 16 },
 });

@@ -19,7 +19,9 @@ export const useSearchScroll = <Item>(round: number): SearchScroll<Item> => {
   const [lifted, setLifted] = useState<(typeof measured.current & { round: number }) | null>(null);
   const lift = lifted?.round === round ? lifted : null;
 
-  useEffect(() => list.current?.scrollToOffset({ offset: lift?.searchTop ?? 0, animated: !!lift }), [round, lift]);
+  useEffect(() => {
+    if (lift || round > 0) list.current?.scrollToOffset({ offset: lift?.searchTop ?? 0, animated: !!lift });
+  }, [round, lift]);
 
   return {
     listProps: {
