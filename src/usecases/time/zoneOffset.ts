@@ -8,11 +8,14 @@ export type ClockChange = { at: number; before: number; after: number };
 /** No zone changes its clocks twice within this long, so a stretch holds one change at most. */
 const STRETCH = 4 * DAY;
 
+/** A phone can report its zone as "GMT+05:30", which Intl refuses on Android. date-fns-tz reads "+05:30" itself. */
+const FIXED_OFFSET_PREFIX = /^GMT(?=[+-]\d\d:?\d\d$)/;
+
 const stretchesByZone = new Map<string, Map<number, ClockChange>>();
 
 /** The offset is all that is taken from date-fns-tz: its other results are an hour out around some clock changes. */
 const lookUpOffset = (instant: number, timeZone: string): number => {
-  const offset = formatInTimeZone(instant, timeZone, 'xxx');
+  const offset = formatInTimeZone(instant, timeZone.replace(FIXED_OFFSET_PREFIX, ''), 'xxx');
   const size = Number(offset.slice(1, 3)) * HOUR + Number(offset.slice(4)) * MINUTE;
   return offset.startsWith('-') ? -size : size;
 };
