@@ -8,6 +8,8 @@ export const prepareDatabase = async (driver: SqlDriver, migrations: string[][] 
   await driver.execute('PRAGMA foreign_keys = ON');
   // Deleted rows are overwritten, so that nothing a planner removes stays readable in the file.
   await driver.execute('PRAGMA secure_delete = ON');
+  // Up to Android 12, SQLite finds no folder for temporary files, and a large write fails as a disk I/O error.
+  await driver.execute('PRAGMA temp_store = MEMORY');
 
   const [header] = await driver.execute('PRAGMA user_version');
   const version = Number(header!.user_version);

@@ -25,6 +25,13 @@ it('brings a new file to the latest version, and writes nothing when it is opene
   expect(database.fileBytes().equals(bytes)).toBe(true);
 });
 
+it('keeps temporary data out of files, for which older Androids have no folder', async () => {
+  const IN_MEMORY = 2;
+  const { database } = await openSqlStore();
+
+  expect(await database.execute('PRAGMA temp_store')).toEqual([{ temp_store: IN_MEMORY }]);
+});
+
 it('refuses a newer version’s file, and leaves it byte for byte', async () => {
   const newer = await databaseWithGala();
   await newer.execute(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
