@@ -16,6 +16,9 @@ type Props = Pick<TextBoxProps, 'ref' | 'invalid' | 'onChangeText' | 'onBlur' | 
   onStep: (byMin: number) => void;
 };
 
+/** What the four buttons leave on the narrowest phone. */
+const ENTRY_WIDTH = 84;
+
 export const DurationStepper = ({ onStep, ...input }: Props): ReactElement => {
   const { soft } = useTheme();
   const durationMin = readWholeNumber(input.value);
@@ -65,11 +68,18 @@ export const DurationStepper = ({ onStep, ...input }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  step: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  step: {
+    flexGrow: 1,
+    flexBasis: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
   disabled: { opacity: 0.4 },
-  entry: { flex: 2, marginHorizontal: 2 },
+  entry: { flexGrow: 2, flexShrink: 1, flexBasis: ENTRY_WIDTH, marginHorizontal: 2 },
   number: {
-    flex: 3,
+    flexGrow: 3,
+    flexBasis: TARGET,
     minWidth: TARGET,
     textAlign: 'right',
     fontFamily: FONTS.bold,
