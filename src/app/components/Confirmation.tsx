@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../contexts/theme';
 import { useWrite } from '../hooks/useWrite';
@@ -37,6 +38,8 @@ export const Confirmation = ({
 }: Props): ReactElement => {
   const { clear, line } = useTheme();
   const { run, busy, problem } = useWrite();
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = (useSafeAreaFrame().height - top - bottom) * 0.86;
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -49,7 +52,7 @@ export const Confirmation = ({
 
   return (
     <Portal>
-      <Dialog visible onDismiss={cancel} style={[styles.dialog, { shadowColor: clear, borderColor: line }]}>
+      <Dialog visible onDismiss={cancel} style={[styles.dialog, { maxHeight, shadowColor: clear, borderColor: line }]}>
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <Text role="heading" size="title" weight="semibold">
@@ -76,7 +79,7 @@ export const Confirmation = ({
 };
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '86%', borderRadius: RADIUS.sheet, borderWidth: 1 },
+  dialog: { borderRadius: RADIUS.sheet, borderWidth: 1 },
   body: { flexShrink: 1, marginTop: 0 },
   content: { gap: 8, padding: GUTTER },
   buttons: { marginTop: 8 },
