@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../contexts/theme';
@@ -9,6 +9,7 @@ import type { Write } from '../stores/write';
 import { GUTTER, RADIUS } from '../styles/metrics';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { Overlay } from './Overlay';
 import { Problem } from './Problem';
 import { Text } from './Text';
 
@@ -41,8 +42,6 @@ export const Confirmation = ({
   const { top, bottom } = useSafeAreaInsets();
   const maxHeight = (useSafeAreaFrame().height - top - bottom) * 0.86;
 
-  useEffect(() => Keyboard.dismiss(), []);
-
   const confirm = () =>
     run(onConfirm, () => {
       onClose();
@@ -51,7 +50,7 @@ export const Confirmation = ({
   const cancel = () => !busy && onClose();
 
   return (
-    <Portal>
+    <Overlay title={title}>
       <Dialog visible onDismiss={cancel} style={[styles.dialog, { maxHeight, shadowColor: clear, borderColor: line }]}>
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -74,7 +73,7 @@ export const Confirmation = ({
           </ScrollView>
         </View>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 };
 

@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native-paper';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../contexts/theme';
 import { GUTTER, RADIUS } from '../styles/metrics';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -22,12 +23,11 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
 
   useEffect(() => {
-    Keyboard.dismiss();
     offset.value = withTiming(0, { duration: 200, easing: Easing.out(Easing.cubic) });
   }, [offset]);
 
   return (
-    <Portal>
+    <Overlay title={title}>
       <Modal visible onDismiss={onClose} overlayAccessibilityLabel="Close" style={styles.placement}>
         <Animated.View
           role="dialog"
@@ -49,7 +49,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
           {children}
         </Animated.View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 };
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon';
+import { Coverable } from '../components/Overlay/Coverable';
 import { useTheme } from '../contexts/theme';
 import { toNavigationTheme } from '../styles/libraryThemes';
 import { TYPE_SIZES } from '../styles/type';
@@ -25,22 +26,24 @@ export const Tabs = (): ReactElement => {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <NavigationContainer theme={useMemo(() => toNavigationTheme(theme), [theme])} documentTitle={{ enabled: false }}>
-      <Tab.Navigator
-        screenOptions={{
-          headerShown: false,
-          tabBarHideOnKeyboard: true,
-          tabBarAllowFontScaling: false,
-          tabBarInactiveTintColor: theme.muted,
-          tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: styles.label,
-          tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
-        }}
-      >
-        <Tab.Screen name="Events" component={EventsStack} options={tabOptions('Events', 'events')} />
-        <Tab.Screen name="Settings" component={SettingsStack} options={tabOptions('Settings', 'settings')} />
-      </Tab.Navigator>
-    </NavigationContainer>
+    <Coverable>
+      <NavigationContainer theme={useMemo(() => toNavigationTheme(theme), [theme])} documentTitle={{ enabled: false }}>
+        <Tab.Navigator
+          screenOptions={{
+            headerShown: false,
+            tabBarHideOnKeyboard: true,
+            tabBarAllowFontScaling: false,
+            tabBarInactiveTintColor: theme.muted,
+            tabBarLabelPosition: 'below-icon',
+            tabBarLabelStyle: styles.label,
+            tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
+          }}
+        >
+          <Tab.Screen name="Events" component={EventsStack} options={tabOptions('Events', 'events')} />
+          <Tab.Screen name="Settings" component={SettingsStack} options={tabOptions('Settings', 'settings')} />
+        </Tab.Navigator>
+      </NavigationContainer>
+    </Coverable>
   );
 };
 
