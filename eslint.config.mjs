@@ -55,6 +55,14 @@ export default defineConfig([
           selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
           message: 'On a phone, even a space must stand inside a Text.',
         },
+        {
+          selector: 'Property[key.name="maxHeight"] > Literal[value=/%$/]',
+          message: 'On a phone, a parent that fits its content makes this a share of that content. Give points.',
+        },
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'iOS has no live regions, and Android flattens a plain View away. Call useAnnouncement.',
+        },
         { selector: 'Literal[value="web"], Property[key.name="web"]', message: 'src does not know of the browser.' },
         {
           selector:

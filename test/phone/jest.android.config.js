@@ -6,5 +6,5 @@ module.exports = {
   displayName: 'android',
   rootDir: '../..',
   haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
-  testMatch: ['<rootDir>/test/infrastructures/phone/*.test.*', '<rootDir>/test/phone/entryPoint.test.*'],
+  testMatch: ['<rootDir>/test/infrastructures/phone/*.test.*', '<rootDir>/test/phone/{entryPoint,screenReader}.test.*'],
 };

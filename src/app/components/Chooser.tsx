@@ -31,13 +31,7 @@ export const Chooser = ({ label, choices, value, onChange, trailing }: Props): R
   const items = useMemo(
     () =>
       choices.map((choice) => (
-        <Picker.Item
-          key={choice.value}
-          value={choice.value}
-          label={choice.label}
-          color={theme.text}
-          fontFamily={FONTS.regular}
-        />
+        <Picker.Item key={choice.value} value={choice.value} label={choice.label} color={theme.text} />
       )),
     [choices, theme],
   );
@@ -67,7 +61,9 @@ export const Chooser = ({ label, choices, value, onChange, trailing }: Props): R
         </Tappable>
         {active && (
           <Sheet title={label} onClose={() => setActive(false)}>
-            <Picker {...picker}>{items}</Picker>
+            <Picker {...picker} itemStyle={styles.wheel}>
+              {items}
+            </Picker>
           </Sheet>
         )}
       </>
@@ -78,6 +74,8 @@ export const Chooser = ({ label, choices, value, onChange, trailing }: Props): R
       {face}
       <Picker
         {...picker}
+        // TalkBack reads the name in place of the choice.
+        accessibilityLabel={Platform.OS === 'android' ? `${label}, ${chosen?.label}` : label}
         prompt={label}
         onFocus={() => setActive(true)}
         onBlur={() => setActive(false)}
@@ -94,6 +92,7 @@ const styles = StyleSheet.create({
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 8, minHeight: TARGET },
   value: { flexGrow: 1, flexShrink: 1 },
   trailing: { flexGrow: 0, minWidth: 0 },
+  wheel: { fontFamily: FONTS.regular },
   // Android's screen reader skips a view whose opacity is 0.
   overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 },
 });

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScheduledPlan } from '../../../entities/schedule';
 import { dotted } from '../../../usecases/phrases';
 import { usePlanner } from '../../contexts/runtime';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHeld } from '../../hooks/useHeld';
-import { useLastChange } from '../../hooks/useLastChange';
+import { useLastChange, type ToldChange } from '../../hooks/useLastChange';
 import { useWrite } from '../../hooks/useWrite';
 import { Button } from '../Button';
 import { ChangeWarnings } from '../ChangeWarnings';
@@ -21,6 +23,9 @@ type Props = { scheduled: ScheduledPlan };
 /** The most letters that fit one line of a narrow phone at the full size. */
 const SHORT_HEADLINE = 20;
 
+const spokenChange = ({ title, setup, tally, clashWarning, pastWarning }: ToldChange): string =>
+  [title, setup, tally, clashWarning, pastWarning].filter(Boolean).join('. ');
+
 /** Says what the last change did, lists the vendors to tell, and takes the change back. */
 export const ChangeBar = ({ scheduled }: Props): ReactElement | null => {
   const undo = usePlanner((planner) => planner.undo);
@@ -30,12 +35,13 @@ export const ChangeBar = ({ scheduled }: Props): ReactElement | null => {
   const change = useHeld(useLastChange(scheduled), busy);
   const [undoTriedOn, setUndoTriedOn] = useState<ScheduledPlan | null>(null);
   const [listedFor, setListedFor] = useState<ScheduledPlan | null>(null);
+  useAnnouncement(useIsFocused() && change ? spokenChange(change) : null);
   if (!change) return null;
 
   const [headline = '', ...details] = [change.title, change.setup, change.tally].filter(Boolean);
   const hasList = change.arrivals.length + change.newClashes.length > 0;
   const words = (
-    <View aria-live="polite">
+    <View>
       <Text
         size={headline.length > SHORT_HEADLINE ? 'small' : 'body'}
         weight="semibold"
