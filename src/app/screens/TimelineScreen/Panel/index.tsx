@@ -20,7 +20,12 @@ export const Panel = ({ scheduled, problem, raised, children }: Props): ReactEle
   return (
     <View testID="timeline-panel" style={[styles.panel, raised && styles.raised, { borderColor: line }]}>
       {!typing && (
-        <ScrollView alwaysBounceVertical={false} style={[styles.change, changed && styles.news]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          // Up to Android 10, a field that keeps the focus once the keyboard is hidden would cost Undo its first tap.
+          keyboardShouldPersistTaps="handled"
+          style={[styles.change, changed && styles.news]}
+        >
           <ChangeBar scheduled={scheduled} />
         </ScrollView>
       )}
