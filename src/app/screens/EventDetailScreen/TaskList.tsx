@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { taskCountText } from '../../../usecases/phrases';
-import type { TaskEntry } from '../../../usecases/runSheet';
+import { spokenTask, type TaskEntry } from '../../../usecases/runSheet';
 import { List } from '../../components/List';
 import { ListCaption } from './ListCaption';
 import type { SegmentProps } from './segment';
@@ -16,11 +16,18 @@ export const TaskList = ({ entries, scheduled, labels, tools, onOpenTask }: Prop
   return (
     <List
       data={entries}
-      keyExtractor={({ task }) => task.id}
       ListHeaderComponent={
         <ListCaption tools={tools} text="Start by, finish by" count={taskCountText(entries.length)} />
       }
-      renderItem={({ item }) => <TaskRow entry={item} labels={labels} timeWidth={timeWidth} onOpen={onOpenTask} />}
+      renderItem={({ item }) => (
+        <TaskRow
+          spoken={spokenTask(item, labels)}
+          entry={item}
+          labels={labels}
+          timeWidth={timeWidth}
+          onOpen={onOpenTask}
+        />
+      )}
     />
   );
 };

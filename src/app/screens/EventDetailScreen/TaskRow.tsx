@@ -2,21 +2,35 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { dotted } from '../../../usecases/phrases';
-import { spokenTask, type TaskEntry } from '../../../usecases/runSheet';
+import type { TaskEntry } from '../../../usecases/runSheet';
 import type { TimeLabels } from '../../../usecases/time/timeLabels';
 import { Leeway } from '../../components/Leeway';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TimeColumn } from './TimeColumn';
 
-type Props = { entry: TaskEntry; labels: TimeLabels; timeWidth: number; onOpen: (taskId: string) => void };
+type Props = {
+  spoken: string;
+  entry: TaskEntry;
+  labels: TimeLabels;
+  timeWidth: number;
+  onOpen: (taskId: string) => void;
+};
 
-export const TaskRow = memo(({ entry, labels, timeWidth, onOpen }: Props): ReactElement => {
+/** `spoken` holds every word and time in the row, so a change redraws only the rows that it touches. */
+const looksTheSame = (a: Props, b: Props): boolean =>
+  a.spoken === b.spoken &&
+  a.entry.task.id === b.entry.task.id &&
+  a.entry.crew === b.entry.crew &&
+  a.timeWidth === b.timeWidth &&
+  a.onOpen === b.onOpen;
+
+export const TaskRow = memo(({ spoken, entry, labels, timeWidth, onOpen }: Props): ReactElement => {
   const { task, times, crew } = entry;
   const [start, finish] = labels.readRange(times.ls, times.lf);
 
   return (
-    <Row testID="task-row" aria-label={spokenTask(entry, labels)} onPress={() => onOpen(task.id)}>
+    <Row testID="task-row" aria-label={spoken} onPress={() => onOpen(task.id)}>
       <TimeColumn start={start} finish={finish} width={timeWidth} />
       <View style={[styles.stripe, { backgroundColor: crew.colour }]} />
       <View style={styles.body}>
@@ -30,7 +44,7 @@ export const TaskRow = memo(({ entry, labels, timeWidth, onOpen }: Props): React
       </View>
     </Row>
   );
-});
+}, looksTheSame);
 
 const styles = StyleSheet.create({
   stripe: { width: 4, alignSelf: 'stretch', marginVertical: 2, borderRadius: 2 },

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { GUTTER } from '../../styles/metrics';
 
-type Props = { hasTasks: boolean; onOpen: (screen: 'Timeline' | 'Export' | 'Vendors') => void };
+export type Tool = 'Timeline' | 'Export' | 'Vendors';
 
-export const Tools = ({ hasTasks, onOpen }: Props): ReactElement => (
+type Props = { hasTasks: boolean; onOpen: (tool: Tool) => void };
+
+export const Tools = memo(({ hasTasks, onOpen }: Props): ReactElement => (
   <View style={styles.tools}>
     <ButtonRow>
       <Button small kind="outlined" icon="timeline" disabled={!hasTasks} onPress={() => onOpen('Timeline')}>
@@ -21,7 +23,7 @@ export const Tools = ({ hasTasks, onOpen }: Props): ReactElement => (
       </Button>
     </ButtonRow>
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: GUTTER, paddingBottom: 8 },

@@ -22,7 +22,7 @@ import { ArrivalsSegment } from './ArrivalsSegment';
 import { SetupSpan } from './SetupSpan';
 import { SummarySegment } from './SummarySegment';
 import { TasksSegment } from './TasksSegment';
-import { Tools } from './Tools';
+import { Tools, type Tool } from './Tools';
 
 /** Below this height, in units of the text size, the row of buttons scrolls with the list to leave it room. */
 const ROOMY_HEIGHT = 700;
@@ -42,6 +42,8 @@ export const EventDetailScreen = withPlan<'EventDetail'>(({ navigation, schedule
     [navigation, eventId],
   );
 
+  const openTool = useCallback((tool: Tool) => navigation.navigate(tool, { eventId }), [navigation, eventId]);
+
   const openForm = (draft?: TaskDraft | Refusal) => {
     if (draft && isRefusal(draft)) setRefused({ ...draft, on: scheduled });
     else navigation.navigate('TaskForm', { eventId, draft });
@@ -55,7 +57,7 @@ export const EventDetailScreen = withPlan<'EventDetail'>(({ navigation, schedule
   const clashCount = countClashes(scheduled.schedule);
   const hasTasks = scheduled.plan.tasks.length > 0;
   const pinTools = height / fontScale >= ROOMY_HEIGHT || !hasTasks;
-  const tools = <Tools hasTasks={hasTasks} onOpen={(screen) => navigation.navigate(screen, { eventId })} />;
+  const tools = <Tools hasTasks={hasTasks} onOpen={openTool} />;
   const shared = { scheduled, labels, tools: pinTools ? null : tools, onOpenTask: openTask };
 
   return (

@@ -49,14 +49,13 @@ export const EventListScreen = ({ navigation }: EventsScreenProps<'EventList'>):
           <List
             data={rows}
             initialNumToRender={7}
-            keyExtractor={(row) => (row === PAST ? row : row.id)}
             renderItem={({ item }) =>
               item === PAST ? (
                 <Text role="heading" size="small" weight="semibold" tone="muted" style={styles.section}>
                   {PAST}
                 </Text>
               ) : (
-                <EventRow event={item} now={now} navigation={navigation} onDelete={setDeleting} />
+                <EventRow key={item.id} event={item} now={now} navigation={navigation} onDelete={setDeleting} />
               )
             }
           />

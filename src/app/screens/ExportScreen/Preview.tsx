@@ -18,7 +18,6 @@ export const Preview = ({ text, header }: Props): ReactElement => {
   return (
     <List
       data={rows}
-      keyExtractor={(_, index) => String(index)}
       ListHeaderComponent={
         <>
           {header}

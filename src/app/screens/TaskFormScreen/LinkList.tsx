@@ -111,7 +111,6 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
     <List
       {...scroll.listProps}
       data={options}
-      keyExtractor={({ task }) => task.id}
       renderItem={renderOption}
       ListHeaderComponent={header}
       ListEmptyComponent={

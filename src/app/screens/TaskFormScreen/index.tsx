@@ -56,6 +56,22 @@ export const TaskFormScreen = withPlan<'TaskForm'>(({ navigation, route, schedul
   const saveThen = (onStored: () => void) =>
     handleSubmit((draft) => run(() => planner.getState().change(eventId, saveTask(draft)), onStored));
 
+  const round = savedNames.length;
+  const fields = useMemo(
+    () => (
+      <LinkList
+        control={control}
+        scheduled={scheduled}
+        taskId={task?.id ?? null}
+        opensOn={offered ? 'before' : 'after'}
+        round={round}
+      >
+        <TaskFields control={control} vendors={scheduled.plan.vendors} focusName={!task && !offered} round={round} />
+      </LinkList>
+    ),
+    [control, scheduled, task, offered, round],
+  );
+
   return (
     <Screen
       title={task ? 'Edit task' : 'New task'}
@@ -68,15 +84,7 @@ export const TaskFormScreen = withPlan<'TaskForm'>(({ navigation, route, schedul
         )
       }
     >
-      <LinkList
-        control={control}
-        scheduled={scheduled}
-        taskId={task?.id ?? null}
-        opensOn={offered ? 'before' : 'after'}
-        round={savedNames.length}
-      >
-        <TaskFields control={control} vendors={plan.vendors} focusName={!task && !offered} round={savedNames.length} />
-      </LinkList>
+      {fields}
       <Footer>
         <Preview control={control} scheduled={scheduled} />
         <Problem text={full?.refusal ?? problem} />

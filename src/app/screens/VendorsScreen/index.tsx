@@ -69,7 +69,7 @@ export const VendorsScreen = withPlan<'Vendors'>(({ navigation, scheduled }) => 
           message="Add them here, or type their names as you enter tasks."
         />
       ) : (
-        <List data={vendors} keyExtractor={({ id }) => id} renderItem={renderVendor} style={styles.list} />
+        <List data={vendors} renderItem={renderVendor} style={styles.list} />
       )}
       {editing ? (
         <VendorEditor

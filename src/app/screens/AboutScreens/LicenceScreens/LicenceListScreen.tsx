@@ -14,7 +14,6 @@ export const LicenceListScreen = ({ navigation }: SettingsScreenProps<'LicenceLi
   <Screen title="Licences" onBack={navigation.goBack}>
     <List
       data={LICENCES}
-      keyExtractor={({ name }) => name}
       ListHeaderComponent={
         <Text tone="muted" style={styles.thanks}>
           Backtime is made with these open-source works.

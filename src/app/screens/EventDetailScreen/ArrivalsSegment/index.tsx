@@ -46,7 +46,6 @@ export const ArrivalsSegment = ({ scheduled, labels, tools, onOpenTask, onArrive
       <List
         tabIndex={scheduled.plan.tasks.length === 0 ? 0 : undefined}
         data={entries}
-        keyExtractor={({ vendor }) => vendor.id}
         ListHeaderComponent={<ListCaption tools={tools} text="Arrive by" count={count} clashing={clashCount > 0} />}
         renderItem={({ item }) => (
           <ArrivalRow

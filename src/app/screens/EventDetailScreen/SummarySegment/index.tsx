@@ -67,7 +67,6 @@ export const SummarySegment = ({ scheduled, labels, tools, onOpenTask }: Segment
     <List
       tabIndex={steps.length === 0 ? 0 : undefined}
       data={steps}
-      keyExtractor={({ task }) => task.id}
       ListHeaderComponent={header}
       renderItem={({ item }) => <CriticalRow step={item} labels={labels} timeWidth={timeWidth} onOpen={onOpenTask} />}
     />
