@@ -6,7 +6,7 @@ import { usePreferences } from '../../contexts/runtime';
 import { clockOf } from '../../stores/createPreferences';
 
 /** Room for "23:45" and for "12:45 PM". */
-const CLOCK_WIDTHS = { '24h': 44, '12h': 70 };
+const CLOCK_WIDTHS = { '24h': 45, '12h': 73 };
 
 const MARKER_LETTER_WIDTH = 5.8;
 

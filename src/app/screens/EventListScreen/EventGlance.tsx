@@ -30,7 +30,6 @@ export const EventGlance = ({ event, now }: Props): ReactElement => {
 
   return (
     <>
-      {' '}
       <View style={[styles.date, { backgroundColor: theme.soft }]}>
         <Text size="tiny" weight="semibold" tone="muted" style={styles.month}>
           {month}
