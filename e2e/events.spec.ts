@@ -138,3 +138,24 @@ test('an event keeps its zone and wall time on a phone elsewhere', async ({ app 
     { event: { targetStart: { wallTime: '2027-09-21T08:00', timeZone: 'Europe/Berlin' } } },
   ]);
 });
+
+test('an event opens after the system has cut a swipe short', async ({ app, page }) => {
+  await app.seed(GALA);
+  const { x, y, width, height } = await app.row('event-row', 'Gala').boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type, fromRight?) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: fromRight ? [{ x: x + width - fromRight, y: y + height / 2 }] : [],
+    });
+
+  await touch('touchStart', 30);
+  for (const fromRight of [50, 70, 90]) await touch('touchMove', fromRight);
+  await expect(app.button('Delete')).toBeAttached();
+  await touch('touchCancel');
+  await expect.poll(async () => (await app.row('event-row', 'Gala').boundingBox()).x).toBe(x);
+
+  await touch('touchStart', 200);
+  await touch('touchEnd');
+  await expect(app.heading('Gala')).toBeVisible();
+});

@@ -13,6 +13,11 @@ const rowsThatDiffer = () => {
     if (growing.length > 1 && growing.some(({ flexBasis, minWidth }) => parseFloat(flexBasis) < parseFloat(minWidth))) {
       faults.push(`Yoga adds an item's share to its minWidth, so give it that flexBasis: ${row.textContent}`);
     }
+
+    const flexible = items.filter(({ flexGrow, flexShrink }) => flexGrow !== '0' && flexShrink !== '0');
+    if (getComputedStyle(row).flexWrap === 'wrap' && flexible.some(({ flexBasis }) => parseFloat(flexBasis) > 0)) {
+      faults.push(`Yoga can drop the flexBasis of an item that both grows and shrinks: ${row.textContent}`);
+    }
   }
   return faults;
 };

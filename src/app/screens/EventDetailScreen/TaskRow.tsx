@@ -49,5 +49,5 @@ export const TaskRow = memo(({ spoken, entry, labels, timeWidth, onOpen }: Props
 const styles = StyleSheet.create({
   stripe: { width: 4, alignSelf: 'stretch', marginVertical: 2, borderRadius: 2 },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 1, flexBasis: 140, maxWidth: '100%' },
 });

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   date: { minWidth: 52, alignItems: 'center', padding: 7, borderRadius: RADIUS.control },
   month: { textTransform: 'uppercase' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 1 },
+  words: { flexGrow: 1, flexBasis: 160, maxWidth: '100%', gap: 1 },
   clashes: {
     flexDirection: 'row',
     alignItems: 'center',

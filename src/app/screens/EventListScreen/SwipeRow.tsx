@@ -15,7 +15,8 @@ const ACTION_WIDTH = 80;
 export const SwipeRow = ({ onOpen, onDuplicate, onDelete, children }: Props): ReactElement => {
   const theme = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState(false);
+  const [stage, setStage] = useState<'shut' | 'dragged' | 'open'>('shut');
+  const swiped = stage !== 'shut';
 
   const actions = [
     { name: 'duplicate', label: 'Duplicate', icon: 'copy', fill: 'soft', ink: 'text', run: onDuplicate },
@@ -49,12 +50,15 @@ export const SwipeRow = ({ onOpen, onDuplicate, onDelete, children }: Props): Re
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={() => setStage('dragged')}
+      onSwipeableWillOpen={() => setStage('open')}
+      onSwipeableClose={() => setStage('shut')}
       childrenContainerStyle={{ backgroundColor: theme.ground }}
     >
       <Row
         testID="event-row"
+        // Swipeable says nothing when the system takes a drag away, as Android's back gesture does.
+        onTouchStart={() => stage === 'dragged' && setStage('shut')}
         onPress={() => !swiped && onOpen()}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => actions.find(({ name }) => name === nativeEvent.actionName)?.run()}

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderBottomWidth: 1,
   },
-  vendor: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+  vendor: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
   words: { flex: 1 },
   earlier: {
     justifyContent: 'center',
