@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Failure } from './components/Failure';
 import type { Runtime } from './contexts/runtime';
+import { TapWatcher } from './contexts/taps';
 import { Tabs } from './navigation/Tabs';
 import { Startup } from './Startup';
 import { Themed } from './Themed';
@@ -27,10 +28,12 @@ export const App = ({ start }: Props): ReactElement => (
       <Themed>
         <Startup start={start}>
           <ErrorBoundary FallbackComponent={RenderFailure}>
-            {/* Sheets and dialogs are drawn here, so that the boundary covers them too. */}
-            <Portal.Host>
-              <Tabs />
-            </Portal.Host>
+            <TapWatcher>
+              {/* Sheets and dialogs are drawn here, so that the boundary covers them too. */}
+              <Portal.Host>
+                <Tabs />
+              </Portal.Host>
+            </TapWatcher>
           </ErrorBoundary>
         </Startup>
       </Themed>

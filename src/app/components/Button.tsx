@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
+import { useMeantPress } from '../contexts/taps';
 import { useTheme } from '../contexts/theme';
 import { RADIUS, TARGET } from '../styles/metrics';
 import type { Tone } from '../styles/theme';
@@ -39,7 +40,7 @@ export const Button = ({ kind = 'primary', tone, small, label, style, onPress, .
       {...props}
       compact
       mode={mode}
-      onPress={() => onPress()}
+      onPress={useMeantPress(onPress)}
       accessibilityLabel={label}
       buttonColor={theme[fill]}
       textColor={theme[tone ?? ink]}

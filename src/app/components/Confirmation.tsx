@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMeantPress } from '../contexts/taps';
 import { useTheme } from '../contexts/theme';
 import { useWrite } from '../hooks/useWrite';
 import type { Write } from '../stores/write';
@@ -51,7 +52,11 @@ export const Confirmation = ({
 
   return (
     <Overlay title={title}>
-      <Dialog visible onDismiss={cancel} style={[styles.dialog, { maxHeight, shadowColor: clear, borderColor: line }]}>
+      <Dialog
+        visible
+        onDismiss={useMeantPress(cancel)}
+        style={[styles.dialog, { maxHeight, shadowColor: clear, borderColor: line }]}
+      >
         <View role="alertdialog" aria-label={title} style={styles.body}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <Text role="heading" size="title" weight="semibold">

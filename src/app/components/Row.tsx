@@ -5,13 +5,13 @@ import { useTheme } from '../contexts/theme';
 import { GUTTER } from '../styles/metrics';
 import { Tappable, type TappableProps } from './Tappable';
 
-type Props = Omit<TappableProps, 'children'> & { children: ReactNode };
+type Props = Partial<Omit<TappableProps, 'children'>> & { children: ReactNode };
 
 /** A full-width line of a list, over a hairline. It is a button when it has `onPress`. */
-export const Row = ({ style, ...props }: Props): ReactElement => {
+export const Row = ({ style, onPress, ...props }: Props): ReactElement => {
   const rowStyle = [styles.row, { borderBottomColor: useTheme().line }, style];
-  return props.onPress ? (
-    <Tappable {...props} style={rowStyle} />
+  return onPress ? (
+    <Tappable {...props} onPress={onPress} style={rowStyle} />
   ) : (
     <View testID={props.testID} style={rowStyle}>
       {props.children}

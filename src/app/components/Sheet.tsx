@@ -4,6 +4,7 @@ import { Modal } from 'react-native-paper';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMeantPress } from '../contexts/taps';
 import { useTheme } from '../contexts/theme';
 import { GUTTER, RADIUS } from '../styles/metrics';
 import { Button } from './Button';
@@ -28,7 +29,7 @@ export const Sheet = ({ title, onClose, children }: Props): ReactElement => {
 
   return (
     <Overlay title={title}>
-      <Modal visible onDismiss={onClose} overlayAccessibilityLabel="Close" style={styles.placement}>
+      <Modal visible onDismiss={useMeantPress(onClose)} overlayAccessibilityLabel="Close" style={styles.placement}>
         <Animated.View
           role="dialog"
           aria-label={title}

@@ -6,6 +6,7 @@ import { MAX_TEXT_SCALE } from '../../../../../usecases/timeline/frame';
 import { BAR } from '../../../../../usecases/timeline/shapes';
 import { taskLabelOffset } from '../../../../../usecases/timeline/view';
 import { Text } from '../../../../components/Text';
+import { useMeantPress } from '../../../../contexts/taps';
 import { useTheme } from '../../../../contexts/theme';
 
 /** Plain values, so that a change redraws only the rows that it moves. */
@@ -40,7 +41,7 @@ export const TaskRow = memo((props: Props): ReactElement => {
       role="button"
       aria-label={spoken}
       aria-expanded={selected}
-      onPress={() => onSelect(taskId)}
+      onPress={useMeantPress(() => onSelect(taskId))}
       style={[styles.row, { top, height }]}
     >
       {({ pressed }) => (
@@ -55,7 +56,7 @@ export const TaskRow = memo((props: Props): ReactElement => {
               weight="semibold"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              style={nameIsLonger ? styles.longer : [styles.shorter, { maxWidth: room * 0.6 }]}
+              style={nameIsLonger ? styles.longer : [styles.shorter, { maxWidth: room * 0.72 }]}
             >
               {name}
             </Text>
@@ -64,7 +65,7 @@ export const TaskRow = memo((props: Props): ReactElement => {
               tone="muted"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              style={nameIsLonger ? [styles.shorter, { maxWidth: room * 0.4 }] : styles.longer}
+              style={nameIsLonger ? [styles.shorter, { maxWidth: room * 0.28 }] : styles.longer}
             >
               {`· ${crewName}`}
             </Text>
