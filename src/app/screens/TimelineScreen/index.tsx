@@ -74,7 +74,7 @@ export const TimelineScreen = withPlan<'Timeline'>(({ navigation, scheduled }) =
           />
         )}
       </ChartRoom>
-      <Panel scheduled={scheduled} problem={duration.problem} raised={!!selected}>
+      <Panel scheduled={scheduled} problem={duration.problem} raised={!!selected} pending={duration.unsaved}>
         {selected ? (
           <TaskDetails
             entry={selected}
@@ -84,7 +84,7 @@ export const TimelineScreen = withPlan<'Timeline'>(({ navigation, scheduled }) =
             onClose={close}
           />
         ) : (
-          <ChartKey />
+          rows.length > 0 && <ChartKey />
         )}
       </Panel>
       {question && <DiscardConfirmation {...question} />}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Task } from '../../../entities/plan';
@@ -46,13 +46,17 @@ export const useDurationEntry = (task: Task | undefined): DurationEntry => {
     setQuestion(next);
   }, []);
 
+  // Steps count as one change only until the task is left: its times may have been passed on since.
+  const visit = useId();
+  const departures = useRef(0);
+
   const write = useCallback(
     async ({ id, eventId }: Task, next: (durationMin: number) => number) => {
-      const failure = await change(eventId, changeDuration(id, next), { runKey: id });
+      const failure = await change(eventId, changeDuration(id, next), { runKey: `${visit} ${departures.current}` });
       setProblem(failure?.refusal ?? null);
       return !failure;
     },
-    [change],
+    [change, visit],
   );
 
   const settle = useCallback(async () => {
@@ -84,6 +88,7 @@ export const useDurationEntry = (task: Task | undefined): DurationEntry => {
   const leave = useCallback(
     async (goOn: () => void) => {
       const finish = () => {
+        departures.current++;
         keep(null);
         setProblem(null);
         goOn();

@@ -9,13 +9,20 @@ import { useTheme } from '../../../contexts/theme';
 import { useKeyboardIsUp } from '../../../hooks/useKeyboardIsUp';
 import { GUTTER, RADIUS } from '../../../styles/metrics';
 
-type Props = { scheduled: ScheduledPlan; problem: string | null; raised: boolean; children: ReactNode };
+type Props = {
+  scheduled: ScheduledPlan;
+  problem: string | null;
+  raised: boolean;
+  /** A typed duration is about to become the last change, so Undo would not undo the one on show. */
+  pending: boolean;
+  children: ReactNode;
+};
 
 /** Takes its own room under the chart. News of a change goes on top, so that no control moves under the thumb. */
-export const Panel = ({ scheduled, problem, raised, children }: Props): ReactElement => {
+export const Panel = ({ scheduled, problem, raised, pending, children }: Props): ReactElement => {
   const { line } = useTheme();
   const changed = usePlanner(({ lastChange }) => lastChange !== null);
-  const typing = useKeyboardIsUp();
+  const typing = useKeyboardIsUp() || pending;
 
   return (
     <View testID="timeline-panel" style={[styles.panel, raised && styles.raised, { borderColor: line }]}>
