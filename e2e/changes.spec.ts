@@ -87,3 +87,39 @@ test('deleting a task in mid-chain can keep the order, and Undo brings back its 
     expect(await app.storedPlans()).toEqual(before);
   }
 });
+
+test('"Save and add next" says what it moved, and can be undone there', async ({ app }) => {
+  await app.start(GALA);
+  await app.tap('Add task');
+  await app.field('Name').fill('Candles');
+  await app.tap('New vendor');
+  await app.field('New vendor name').fill('Decor');
+  await app.option('Centerpieces').click();
+  await app.tap('Save and add next');
+  await expect(app.all('change-bar')).toContainText('Setup 15:45 → 15:15');
+
+  await app.tap('Undo');
+  await expect(app.all('change-bar')).toHaveCount(0);
+  await app.field('Name').fill('Signs');
+  await app.tap('Save');
+  await app.expectRows('task-row', [
+    ...GALA_TASKS,
+    'Signs, Unassigned, 30 min, start by 17:30, finish by 18:00, 105 min float',
+  ]);
+});
+
+test('a run of steps ends when its task is left', async ({ app }) => {
+  await app.start(GALA);
+  await app.tap('Timeline');
+
+  for (const [step, told, leaving] of [
+    ['+15', '15:45 → 15:30', ['Back', 'Timeline']],
+    ['−15', '15:30 → 15:45', ['Close details']],
+    ['+5', '15:45 → 15:40', []],
+  ]) {
+    await app.all('timeline-row').first().click();
+    await app.tap(`${step} minutes`);
+    await expect(app.all('change-bar')).toContainText(told);
+    for (const name of leaving) await app.tap(name);
+  }
+});

@@ -169,3 +169,33 @@ test('the last of 299 options is reached by scrolling and by search', async ({ a
   await expect(app.all('task-row').first()).toContainText('17:0017:30Stand 1');
   expect((await app.storedPlans())[0].dependencies).toHaveLength(2);
 });
+
+test('typing straight after "Save and add next" is kept, and a failed write brings the task back', async ({
+  app,
+  page,
+}) => {
+  await app.start(GALA);
+  await app.editTask('Linens');
+  await app.field('Name').fill('Cloths');
+  await app.failNextWrite();
+  await app.tap('Save and add next');
+  await expect(app.text("Couldn't save, try again")).toBeVisible();
+  await expect(app.heading('Edit task')).toBeVisible();
+  await expect(app.field('Name')).toHaveValue('Cloths');
+  await expect(app.option('Tables')).toBeChecked();
+
+  // Holds the write back until the typing is done.
+  await page.evaluate(() => {
+    const send = Worker.prototype.postMessage;
+    const released = new Promise((resolve) => (window.release = resolve));
+    Worker.prototype.postMessage = function (message) {
+      released.then(() => send.call(this, message));
+    };
+  });
+  await app.tap('Save and add next');
+  await page.keyboard.type('Chairs');
+  await page.evaluate(() => window.release());
+  await expect(app.text('Saved Cloths')).toBeVisible();
+  await app.tap('Save');
+  await expect(app.all('task-row')).toHaveText([/Tables/, /Cloths/, /Centerpieces/, /18:00ChairsRentals/]);
+});

@@ -110,7 +110,7 @@ test('a finger moves through time and down the rows, and the axis and labels sta
 test('the axis shows a repeated hour twice, and says why', async ({ app }) => {
   await open(app, { ...caseNamed('Clocks go back'), wallTime: '2027-11-07T03:00', tasks: GALA.tasks });
   await expect(app.all('timeline-tick')).toContainText(['00:00', '01:00', '01:00', '02:00']);
-  await expect(app.all('timeline-period')).toContainText(['Sun 7 Nov', 'Clocks went back']);
+  await expect(app.all('timeline-period')).toContainText(['Sun 7 Nov', 'Clocks go back']);
 });
 
 test('300 days at the finest grid: little is drawn, and a tap reaches any bar', async ({ app }) => {

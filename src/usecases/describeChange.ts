@@ -56,11 +56,14 @@ export const describeChange = (
   const shiftText = ({ from, to }: Shift, whenNew: string): string =>
     `${from === null ? whenNew : `${timeText(oldLabels, from)} →`} ${timeText(newLabels, to)}`;
 
+  const setupText = (shift: Shift): string =>
+    shift.to === null ? 'No tasks left' : `Setup ${shiftText(shift, 'starts')}`;
+
   const pairs = newClashes.map(({ first, second }) => `${first.name} and ${second.name}`);
   const manyClashes = pairs.length > 1 ? `${pairs.length} new clashes` : '';
 
   return {
-    setup: setupStart ? `Setup ${shiftText(setupStart, 'starts')}` : '',
+    setup: setupStart ? setupText(setupStart) : '',
     tally: tallyOf(change),
     arrivals: change.arrivals.map((arrival) => ({ vendor: arrival.vendor, shift: shiftText(arrival, 'arrives by') })),
     newClashes: newClashes.map(

@@ -14,3 +14,8 @@ export const firstTwo = <Item>(items: Item[], describe: (item: Item) => string, 
 
 /** Joins the parts that are present with a middle dot. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+export const shortened = (text: string, limit: number): string => {
+  const letters = Array.from(text);
+  return letters.length > limit ? `${letters.slice(0, limit - 1).join('')}…` : text;
+};

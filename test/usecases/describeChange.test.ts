@@ -91,7 +91,7 @@ it('describes the first task coming and the last one going', () => {
 
   expect(report(planOf({ tasks: [] }), saveTask(newDraft())).setup).toBe('Setup starts 17:30');
   expect(report(single, deleteTask(single.tasks[0].id, { keepOrder: false }))).toMatchObject({
-    setup: 'Setup 17:30 → No tasks',
+    setup: 'No tasks left',
     pastWarning: '',
   });
 });

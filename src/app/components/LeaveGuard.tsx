@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement, type RefObject } from 'react';
+import { useEffect, useState, type ReactElement, type RefObject } from 'react';
 
 import { DiscardConfirmation } from './DiscardConfirmation';
 
@@ -17,6 +17,11 @@ export const LeaveGuard = ({ changed, finished }: Props): ReactElement | null =>
   usePreventRemove(changed, ({ data }) =>
     finished?.current ? navigation.dispatch(data.action) : setWanted(data.action),
   );
+
+  // A write that was under way may store the work while the question is open.
+  useEffect(() => {
+    if (wanted && !changed) navigation.dispatch(wanted);
+  }, [wanted, changed, navigation]);
 
   return (
     wanted && <DiscardConfirmation onDiscard={() => navigation.dispatch(wanted)} onClose={() => setWanted(null)} />

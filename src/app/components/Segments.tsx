@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useTheme } from '../contexts/theme';
+import { useShareOfRow } from '../hooks/useShareOfRow';
 import { RADIUS, TARGET } from '../styles/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ type Props<Value extends string> = {
 /** Built on Paper's ripple, since its SegmentedButtons cut their words short at 320 px and with large text. */
 export const Segments = <Value extends string>({ options, value, onChange }: Props<Value>): ReactElement => {
   const theme = useTheme();
-  const minWidth = `${75 / options.length}%` as const;
+  const minWidth = useShareOfRow(options.length);
 
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: theme.soft }]}>

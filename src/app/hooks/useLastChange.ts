@@ -5,7 +5,7 @@ import { describeChange, type ChangeReport } from '../../usecases/describeChange
 import { usePlanner, usePreferences } from '../contexts/runtime';
 import { clockOf } from '../stores/createPreferences';
 
-export type ToldChange = ChangeReport & { title?: string; runKey?: string };
+export type ToldChange = ChangeReport & { title?: string };
 
 /** The change that led to this plan, while it can still be undone. */
 export const useLastChange = (scheduled: ScheduledPlan): ToldChange | null => {
@@ -14,7 +14,7 @@ export const useLastChange = (scheduled: ScheduledPlan): ToldChange | null => {
 
   return useMemo(() => {
     if (!change) return null;
-    const { before, after, title, runKey } = change;
-    return { ...describeChange(before, after, clock, Date.now()), title, runKey };
+    const { before, after, title } = change;
+    return { ...describeChange(before, after, clock, Date.now()), title };
   }, [change, clock]);
 };

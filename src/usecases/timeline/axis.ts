@@ -70,7 +70,7 @@ export const axisWithin = (frame: Frame, drawn: Span, timeZone: string, labels: 
   const clockChanges = clockChangesBetween(instantAt(frame, frame.travel.from), frame.eventStart, timeZone).map(
     ({ at, before, after }): Period => {
       const size = Math.abs(after - before);
-      const text = `Clocks went ${after > before ? 'forward' : 'back'}`;
+      const text = `Clocks go ${after > before ? 'forward' : 'back'}`;
       return { from: xOf(frame, at), to: xOf(frame, at + size) + widthOf(text), text };
     },
   );

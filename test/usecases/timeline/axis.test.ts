@@ -25,11 +25,11 @@ test('the axis follows the clock setting, and leaves room for the event’s flag
 test('a skipped hour is left out, and a repeated one is marked for as long as it lasts', () => {
   const forward = axisOf(chartOf(night('America/New_York', '2027-03-14T05:00', 240), 60));
   expect(texts(forward.ticks)).toEqual(['00:00', '01:00', '03:00', '04:00']);
-  expect(texts(forward.clockChanges)).toEqual(['Clocks went forward']);
+  expect(texts(forward.clockChanges)).toEqual(['Clocks go forward']);
 
   const back = axisOf(chartOf(night('America/New_York', '2027-11-07T03:00', 240), 60));
   expect(texts(back.ticks)).toEqual(['00:00', '01:00', '01:00', '02:00']);
-  expect(back.clockChanges).toMatchObject([{ from: back.ticks[2].x, text: 'Clocks went back' }]);
+  expect(back.clockChanges).toMatchObject([{ from: back.ticks[2].x, text: 'Clocks go back' }]);
   expect(periodLabelOffset(back.clockChanges[0], 100, back.ticks[3].x - 10)).not.toBeNull();
 });
 

@@ -9,6 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHeld } from '../../hooks/useHeld';
 import { useLastChange, type ToldChange } from '../../hooks/useLastChange';
 import { useWrite } from '../../hooks/useWrite';
+import { unbroken } from '../../styles/unbroken';
 import { Button } from '../Button';
 import { ChangeWarnings } from '../ChangeWarnings';
 import { IconButton } from '../IconButton';
@@ -47,9 +48,9 @@ export const ChangeBar = ({ scheduled }: Props): ReactElement | null => {
         weight="semibold"
         numberOfLines={change.title ? 2 : undefined}
       >
-        {headline}
+        {unbroken(headline)}
       </Text>
-      {details.length > 0 && <Text size="small">{dotted(...details)}</Text>}
+      {details.length > 0 && <Text size="small">{unbroken(dotted(...details))}</Text>}
       <ChangeWarnings change={change} />
     </View>
   );

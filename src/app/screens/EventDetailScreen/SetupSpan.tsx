@@ -21,18 +21,18 @@ export const SetupSpan = ({ scheduled: { plan, schedule }, labels }: Props): Rea
   return (
     <View testID="setup-span" style={styles.span}>
       <View style={styles.times}>
-        <View accessible style={styles.setup}>
+        <View
+          accessible
+          role="group"
+          aria-label={`Setup starts ${labels.time(schedule.setupStart)}`}
+          style={styles.setup}
+        >
           <Text size="small" tone="muted">
             Setup starts
           </Text>
           <Text size="display" weight="bold" tone="accent" tabular>
             {setup.clock}
           </Text>
-          {setup.markers.map((marker) => (
-            <Text key={marker} size="small" tone="accent">
-              {marker}
-            </Text>
-          ))}
         </View>
         {/* The length wraps out of sight where the two times leave it no room. The Summary has it too. */}
         <View style={styles.between}>
@@ -55,11 +55,18 @@ export const SetupSpan = ({ scheduled: { plan, schedule }, labels }: Props): Rea
           </Text>
         </View>
       </View>
-      {timeZone !== deviceZone && (
-        <Text size="tiny" tone="muted" style={styles.right}>
-          {zoneText(timeZone)}
-        </Text>
-      )}
+      <View style={styles.notes}>
+        {setup.markers.length > 0 && (
+          <Text aria-hidden size="small" tone="accent">
+            {setup.markers.join(' ')}
+          </Text>
+        )}
+        {timeZone !== deviceZone && (
+          <Text size="small" tone="muted" style={[styles.right, styles.zone]}>
+            {zoneText(timeZone)}
+          </Text>
+        )}
+      </View>
     </View>
   );
 };
@@ -69,6 +76,8 @@ const styles = StyleSheet.create({
   span: { paddingHorizontal: GUTTER, paddingBottom: 12 },
   setup: { maxWidth: '55%' },
   event: { flexShrink: 1 },
+  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  zone: { flexGrow: 1, maxWidth: '100%' },
   right: { textAlign: 'right' },
   between: { flex: 1, height: 40, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   strut: { width: 1, height: 40 },

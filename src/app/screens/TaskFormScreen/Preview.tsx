@@ -6,7 +6,7 @@ import type { ScheduledPlan } from '../../../entities/schedule';
 import { readWholeNumber, tidyName } from '../../../entities/typedText';
 import { describeChange } from '../../../usecases/describeChange';
 import { isRefusal } from '../../../usecases/edits/edit';
-import { firstTwo } from '../../../usecases/phrases';
+import { firstTwo, shortened } from '../../../usecases/phrases';
 import { previewTask } from '../../../usecases/previewTask';
 import { createTimeLabels } from '../../../usecases/time/timeLabels';
 import { ChangeWarnings } from '../../components/ChangeWarnings';
@@ -17,12 +17,16 @@ import { useTheme } from '../../contexts/theme';
 import { useKeyboardIsUp } from '../../hooks/useKeyboardIsUp';
 import { clockOf } from '../../stores/createPreferences';
 import { RADIUS } from '../../styles/metrics';
+import { unbroken } from '../../styles/unbroken';
 import type { TaskControl } from './taskFormSchema';
 
 type Props = { control: TaskControl; scheduled: ScheduledPlan };
 
 /** A longer preview scrolls, so that the form keeps its room. */
-const MOST_OF_SCREEN = 0.18;
+const MOST_OF_SCREEN = 0.24;
+
+/** A long name must not push the vendor's new time out of sight. */
+const NAME_LETTERS = 20;
 
 /** What Save would do: the task's times, and who would move. */
 export const Preview = ({ control, scheduled }: Props): ReactElement | null => {
@@ -60,14 +64,18 @@ export const Preview = ({ control, scheduled }: Props): ReactElement | null => {
       contentContainerStyle={styles.content}
     >
       <View style={styles.headline}>
-        <Text weight="semibold" style={styles.range}>{`Runs ${range}`}</Text>
+        <Text weight="semibold" style={styles.range}>{`Runs ${unbroken(range)}`}</Text>
         <Leeway times={times} />
       </View>
-      <Text size="small">
-        {firstTwo(change.arrivals, ({ vendor, shift }) => `${vendor.name} ${shift}`, ' · ') || 'No arrivals move'}
-      </Text>
-      {!!change.setup && <Text size="small">{change.setup}</Text>}
       <ChangeWarnings change={change} />
+      <Text size="small">
+        {firstTwo(
+          change.arrivals,
+          ({ vendor, shift }) => `${shortened(vendor.name, NAME_LETTERS)} ${unbroken(shift)}`,
+          ' · ',
+        ) || 'No arrivals move'}
+      </Text>
+      {!!change.setup && <Text size="small">{unbroken(change.setup)}</Text>}
     </ScrollView>
   );
 };

@@ -55,9 +55,10 @@ export const VendorField = ({ control, vendors, nextKey }: Props): ReactElement 
     );
   }
 
+  const error = typed.value !== '' || fieldState.isTouched ? fieldState.error?.message : undefined;
   const known = findVendorNamed(vendors, typed.value);
   return (
-    <Field label={known ? `Vendor: ${known.name}, already listed` : 'New vendor'} error={fieldState.error?.message}>
+    <Field label={known ? `Vendor: ${known.name}, already listed` : 'New vendor'} error={error}>
       <TextBox
         {...nextKey}
         label="New vendor name"
@@ -66,7 +67,8 @@ export const VendorField = ({ control, vendors, nextKey }: Props): ReactElement 
         value={typed.value}
         onChangeText={typed.onChange}
         onBlur={typed.onBlur}
-        invalid={fieldState.invalid}
+        invalid={!!error}
+        placeholder="Their name"
         leading={<Dot colour={known?.colour ?? leastUsedColour(vendors)} />}
         trailing={
           <Button
