@@ -50,6 +50,8 @@ test('options stay put while ticked, and search ignores case and accents', async
 
   await app.field('Search tasks').fill(' CAFE');
   await expect(options).toHaveText([/Café/]);
+  // The result has risen clear of where a keyboard would be.
+  await expect.poll(async () => (await options.boundingBox()).y).toBeLessThan(200);
   await app.tap('Clear search');
   await expect(options).toHaveText([/Tables/, /Café/, /Centerpieces/, /Linens/]);
 });

@@ -79,6 +79,7 @@ export const LinkList = ({ control, scheduled, taskId, opensOn, round, children 
             placeholder="Search tasks"
             returnKeyType="search"
             autoCorrect={false}
+            selectTextOnFocus
             value={query}
             onFocus={scroll.onSearchFocus}
             onChangeText={(next) => setAsked(ask(side, next))}

@@ -20,7 +20,7 @@ export const useSearchScroll = <Item>(round: number): SearchScroll<Item> => {
   const lift = lifted?.round === round ? lifted : null;
 
   useEffect(() => {
-    if (lift || round > 0) list.current?.scrollToOffset({ offset: lift?.searchTop ?? 0, animated: !!lift });
+    if (lift || round > 0) list.current?.scrollToOffset({ offset: lift?.searchTop ?? 0, animated: false });
   }, [round, lift]);
 
   return {

@@ -21,7 +21,7 @@ type Props = {
 };
 
 /** With less room than this for the name and notes, the button moves below them. */
-const WORDS_WIDTH = 140;
+const WORDS_WIDTH = 160;
 
 export const ArrivalRow = ({ entry, everyone, labels, timeWidth, onOpen, onArriveEarlier }: Props): ReactElement => {
   const theme = useTheme();
