@@ -1,17 +1,16 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
 
 import type { Vendor } from '../../../entities/plan';
 import { UNASSIGNED } from '../../../entities/vendorColours';
 import { findVendorNamed, leastUsedColour } from '../../../usecases/edits/vendorEdits';
-import { byName } from '../../../usecases/runSheet';
 import { Button } from '../../components/Button';
-import { Chooser } from '../../components/Chooser';
 import { Dot } from '../../components/Dot';
 import { Field } from '../../components/Field';
 import { TextBox } from '../../components/TextBox';
 import { Underline } from '../../components/Underline';
+import { VendorChooser } from '../../components/VendorChooser';
 import type { TaskControl } from './taskFormSchema';
 
 type Props = {
@@ -20,32 +19,20 @@ type Props = {
   nextKey: Pick<TextInputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
 };
 
-/** Android's picker reports only string values. */
-const NOBODY = 'unassigned';
-
 export const VendorField = ({ control, vendors, nextKey }: Props): ReactElement => {
   const { field: picked } = useController({ control, name: 'vendorId' });
   const { field: typed, fieldState } = useController({ control, name: 'newVendorName' });
-
-  const choices = useMemo(
-    () =>
-      [{ id: NOBODY, ...UNASSIGNED }, ...[...vendors].sort(byName)].map(({ id, name, colour }) => ({
-        value: id,
-        label: name,
-        colour,
-      })),
-    [vendors],
-  );
 
   if (typed.value === null) {
     return (
       <Field label="Vendor">
         <Underline>
-          <Chooser
+          <VendorChooser
             label="Vendor"
-            choices={choices}
-            value={picked.value ?? NOBODY}
-            onChange={(id) => picked.onChange(id === NOBODY ? null : id)}
+            vendors={vendors}
+            none={UNASSIGNED}
+            vendorId={picked.value}
+            onChange={picked.onChange}
           />
           <Button kind="plain" tone="accent" onPress={() => typed.onChange('')} style={styles.switch}>
             New vendor
