@@ -43,7 +43,7 @@ export const createsLoop = (plan: Plan, links: TaskLinks): boolean => {
   );
 };
 
-export const savedLinks = ({ dependencies }: Plan, id: string): TaskLinks => {
+export const savedLinks = ({ dependencies }: Pick<Plan, 'dependencies'>, id: string): TaskLinks => {
   const links: TaskLinks = { id, predecessorIds: [], successorIds: [] };
   for (const { predecessorId, successorId } of dependencies) {
     if (successorId === id) links.predecessorIds.push(predecessorId);

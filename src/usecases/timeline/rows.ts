@@ -1,5 +1,6 @@
 import type { Dependency } from '../../entities/plan';
 import type { ScheduledPlan } from '../../entities/schedule';
+import { savedLinks } from '../loops';
 import { tasksByStart, type TaskEntry } from '../runSheet';
 
 /** The selected task and those linked to it, as row numbers from the top down. */
@@ -19,12 +20,10 @@ export const focusOn = (taskId: string, rows: TaskEntry[], dependencies: Depende
   const row = rows.findIndex(({ task }) => task.id === taskId);
   if (row < 0) return null;
 
-  const focus: Focus = { row, predecessors: [], successors: [] };
-  const sideById = new Map<string, number[]>();
-  for (const { predecessorId, successorId } of dependencies) {
-    if (successorId === taskId) sideById.set(predecessorId, focus.predecessors);
-    if (predecessorId === taskId) sideById.set(successorId, focus.successors);
-  }
-  rows.forEach(({ task }, index) => sideById.get(task.id)?.push(index));
-  return focus;
+  const rowsOf = (taskIds: string[]): number[] => {
+    const wanted = new Set(taskIds);
+    return rows.flatMap(({ task }, index) => (wanted.has(task.id) ? index : []));
+  };
+  const { predecessorIds, successorIds } = savedLinks({ dependencies }, taskId);
+  return { row, predecessors: rowsOf(predecessorIds), successors: rowsOf(successorIds) };
 };
